@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { overridesSchema } from '../effects/light';
+import { MAX_SEGMENT_COUNT, SEGMENT_DURATION_SEC_RANGE } from '../limits';
+import { createIntegerSchema, idSchema, nameSchema } from '../schemas';
+import { zoneIdSchema } from '../vehicle/zone';
+
+export const segmentSchema = z.object({
+  effectId: idSchema,
+  zones: z.array(zoneIdSchema).min(1).max(zoneIdSchema.options.length),
+  durationSec: createIntegerSchema(SEGMENT_DURATION_SEC_RANGE),
+  overrides: overridesSchema,
+});
+export type Segment = z.infer<typeof segmentSchema>;
+
+export const comboSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  segments: z.array(segmentSchema).min(1).max(MAX_SEGMENT_COUNT),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+export type Combo = z.infer<typeof comboSchema>;
+
+/** The fields that a saved combo and an unsaved draft have in common. */
+export type ComboContent = Pick<Combo, 'id' | 'name' | 'segments'>;

@@ -1,0 +1,21 @@
+export type Unsubscribe = () => void;
+
+export interface Emitter<T> {
+  subscribe: (listener: (event: T) => void) => Unsubscribe;
+  emit: (event: T) => void;
+  getListenerCount: () => number;
+}
+
+export function createEmitter<T = void>(): Emitter<T> {
+  const listeners = new Set<(event: T) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: (event) => [...listeners].forEach((listener) => listener(event)),
+    getListenerCount: () => listeners.size,
+  };
+}

@@ -1,0 +1,12 @@
+export function moveItem<T>(items: readonly T[], fromIndex: number, toIndex: number): T[] {
+  const result = [...items];
+  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
+  return result;
+}
+
+/** Replaces the record that has the id of `record`, or appends `record`. */
+export function upsertRecord<T extends { id: string }>(records: readonly T[], record: T): T[] {
+  return records.some(({ id }) => id === record.id)
+    ? records.map((existing) => (existing.id === record.id ? record : existing))
+    : [...records, record];
+}

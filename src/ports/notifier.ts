@@ -1,0 +1,5 @@
+import type { Notice } from '../domain/notice';
+
+export interface Notifier {
+  showNotice(notice: Notice): void;
+}
