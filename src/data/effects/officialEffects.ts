@@ -1,0 +1,33 @@
+import { PASTEL_COLOURS, SPECTRUM_COLOURS, type EffectRow } from './effectRow';
+
+/** Curated showpieces. */
+export const OFFICIAL_EFFECT_ROWS: EffectRow[] = [
+  ['e_aurora', 'Aurora', 'wave', 4, ['#00E5C3', '#2D7CFF', '#C026FF']],
+  ['e_ember', 'Ember', 'flicker', 5, ['#FFB020', '#FF4400']],
+  ['e_scanner', 'Scanner', 'sweep', 6, ['#FF1F3D', '#7A0014']],
+  ['e_orchid', 'Orchid', 'breathe', 4, ['#FF4FC3', '#7C2BFF']],
+  ['e_lime_rush', 'Lime Rush', 'comet', 7, ['#B6F21A', '#059F5B']],
+  ['e_glacier', 'Glacier', 'chase', 4, ['#7DE8FF', '#0891D9']],
+  ['e_spectrum', 'Spectrum', 'rainbow', 4, SPECTRUM_COLOURS],
+  ['e_sunset_drive', 'Sunset Drive', 'wave', 3, ['#FFB020', '#FF3D6E', '#7C2BFF']],
+  ['e_starlight', 'Starlight', 'twinkle', 3, ['#DCE9FF', '#3D5BFF']],
+  ['e_gold_dust', 'Gold Dust', 'twinkle', 5, ['#FFF06B', '#E0A800']],
+  ['e_lagoon', 'Lagoon', 'ripple', 3, ['#3DFFD8', '#0096D6']],
+  ['e_neon_nights', 'Neon Nights', 'crossover', 5, ['#FF2BD6', '#00D9FF']],
+  ['e_lava_flow', 'Lava Flow', 'wave', 2, ['#FF8A00', '#FF1F1F', '#8F0030']],
+  ['e_deep_ocean', 'Deep Ocean', 'wave', 2, ['#29A3FF', '#1420D9']],
+  ['e_silver_arrow', 'Silver Arrow', 'comet', 8, ['#FFFFFF', '#9AA8C2']],
+  ['e_rainforest', 'Rainforest', 'ripple', 2, ['#8CF53D', '#00A35C']],
+  ['e_heartbeat', 'Heartbeat', 'breathe', 8, ['#FF3D6E', '#C2001F']],
+  ['e_ultraviolet', 'Ultraviolet', 'sweep', 4, ['#C86BFF', '#5A0FE0']],
+  ['e_mother_of_pearl', 'Mother of Pearl', 'rainbow', 2, PASTEL_COLOURS],
+  ['e_solar_flare', 'Solar Flare', 'comet', 6, ['#FFE838', '#FF7A00', '#E6195E']],
+  ['e_nebula', 'Nebula', 'twinkle', 2, ['#FF5CC8', '#8A3DFF', '#2D5BFF']],
+  ['e_golden_hour', 'Golden Hour', 'fade', 2, ['#FFD84D', '#FF8A2B', '#FF4D7A']],
+  ['e_tidal_shift', 'Tidal Shift', 'wipe', 4, ['#1AF0B0', '#1A8CFF']],
+  ['e_cherry_blossom', 'Cherry Blossom', 'twinkle', 3, ['#FFD6EA', '#FF4FA8']],
+  ['e_hyperdrive', 'Hyperdrive', 'chase', 9, ['#F0F6FF', '#6B8CFF', '#2B1FE0']],
+  ['e_dragons_breath', 'Dragon’s Breath', 'flicker', 7, ['#E3FF38', '#1FD95C', '#00808F']],
+  ['e_riviera', 'Riviera', 'rainbow', 3, ['#00D9E8', '#FFE680', '#FF6B81']],
+  ['e_moonlight', 'Moonlight', 'breathe', 1, ['#F2F6FF', '#A8B8DB']],
+];

@@ -1,0 +1,31 @@
+import { SPECTRUM_COLOURS, type EffectRow } from './effectRow';
+
+/** Steady colours and gradients. */
+export const STATIC_EFFECT_ROWS: EffectRow[] = [
+  ['e_static_blue', 'Static Blue', 'static', 5, ['#1F5EFF']],
+  ['e_static_red', 'Static Red', 'static', 5, ['#FF1F30']],
+  ['e_static_orange', 'Static Orange', 'static', 5, ['#FF7A00']],
+  ['e_static_yellow', 'Static Yellow', 'static', 5, ['#FFD60A']],
+  ['e_static_green', 'Static Green', 'static', 5, ['#14D95C']],
+  ['e_static_cyan', 'Static Cyan', 'static', 5, ['#00D9F5']],
+  ['e_static_purple', 'Static Purple', 'static', 5, ['#8F2BFF']],
+  ['e_static_pink', 'Static Pink', 'static', 5, ['#FF3DB0']],
+  ['e_pure_white', 'Pure White', 'static', 5, ['#FFFFFF']],
+  ['e_warm_white', 'Warm White', 'static', 5, ['#FFE7C7']],
+  ['e_xenon', 'Xenon', 'static', 5, ['#F0F7FF', '#B0C8E8']],
+  ['e_ruby', 'Ruby', 'static', 5, ['#FF4060', '#990026']],
+  ['e_copper', 'Copper', 'static', 5, ['#FFA552', '#C2480A']],
+  ['e_lemon_zest', 'Lemon Zest', 'static', 5, ['#F7FF5C', '#FFC400']],
+  ['e_jade', 'Jade', 'static', 5, ['#5CF2A6', '#00855A']],
+  ['e_turquoise', 'Turquoise', 'static', 5, ['#52FFE0', '#009EC2']],
+  ['e_sapphire', 'Sapphire', 'static', 5, ['#3D9BFF', '#1A1FC7']],
+  ['e_amethyst', 'Amethyst', 'static', 5, ['#D580FF', '#6619D1']],
+  ['e_rose_gold', 'Rose Gold', 'static', 5, ['#FFD9CC', '#F2708A']],
+  ['e_peach_melba', 'Peach Melba', 'static', 5, ['#FFC078', '#FF4778']],
+  ['e_dusk', 'Dusk', 'static', 5, ['#FF8A4D', '#B53DD9', '#3038D9']],
+  ['e_sea_glass', 'Sea Glass', 'static', 5, ['#A6FF8F', '#19BFE0']],
+  ['e_tropics', 'Tropics', 'static', 5, ['#FFE83D', '#24DB7A', '#00A3E8']],
+  ['e_cotton_candy', 'Cotton Candy', 'static', 5, ['#FF8FD6', '#70C9FF']],
+  ['e_colour_wheel', 'Colour Wheel', 'static', 5, SPECTRUM_COLOURS],
+  ['e_lights_off', 'Lights Off', 'static', 5, ['#000000']],
+];
