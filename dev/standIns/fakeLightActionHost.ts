@@ -1,0 +1,44 @@
+import type {
+  LightAction,
+  LightActionRequest,
+  LightActionResult,
+} from '../../src/domain/lightActions/lightAction';
+import type { WidgetSnapshot } from '../../src/domain/lightActions/widgetSnapshot';
+import type { LightActionHandler, LightActionHost } from '../../src/ports/lightActionHost';
+
+export interface FakeLightActionHost extends LightActionHost {
+  /** Every published snapshot, oldest first. */
+  readonly snapshots: readonly WidgetSnapshot[];
+  /** Requests `action` as a voice shortcut does, unless `options` says otherwise. */
+  requestAction(
+    action: LightAction,
+    options?: Partial<Omit<LightActionRequest, 'action'>>,
+  ): Promise<LightActionResult>;
+}
+
+export function createFakeLightActionHost(): FakeLightActionHost {
+  const snapshots: WidgetSnapshot[] = [];
+  let resolveHandler: (handler: LightActionHandler) => void;
+  const pendingHandler = new Promise<LightActionHandler>((resolve) => {
+    resolveHandler = resolve;
+  });
+
+  return {
+    snapshots,
+    setRequestHandler: (handler) => resolveHandler(handler),
+    async publishSnapshot(snapshot) {
+      snapshots.push(snapshot);
+    },
+    async requestAction(action, options) {
+      const request: LightActionRequest = {
+        action,
+        source: 'shortcut',
+        requestedAtMs: Date.now(),
+        opensApp: false,
+        ...options,
+      };
+      const handleRequest = await pendingHandler;
+      return handleRequest(request);
+    },
+  };
+}
