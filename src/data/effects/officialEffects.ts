@@ -4,7 +4,7 @@ import { PASTEL_COLOURS, SPECTRUM_COLOURS, type EffectRow } from './effectRow';
 export const OFFICIAL_EFFECT_ROWS: EffectRow[] = [
   ['e_aurora', 'Aurora', 'wave', 4, ['#00E5C3', '#2D7CFF', '#C026FF']],
   ['e_ember', 'Ember', 'flicker', 5, ['#FFB020', '#FF4400']],
-  ['e_scanner', 'Scanner', 'sweep', 6, ['#FF1F3D', '#7A0014']],
+  ['e_scanner', 'Scanner', 'sweep', 6, ['#FF1F3D', '#A3001B']],
   ['e_orchid', 'Orchid', 'breathe', 4, ['#FF4FC3', '#7C2BFF']],
   ['e_lime_rush', 'Lime Rush', 'comet', 7, ['#B6F21A', '#059F5B']],
   ['e_glacier', 'Glacier', 'chase', 4, ['#7DE8FF', '#0891D9']],

@@ -47,6 +47,7 @@ const ONE_SHOT_PATTERNS: readonly Pattern[] = ['fill', 'unfold', 'converge', 'di
 
 /** A one-shot pattern is a welcome animation: it plays once and holds its last frame. */
 export function isOneShotPattern(pattern: Pattern): boolean {
+  'worklet';
   return ONE_SHOT_PATTERNS.includes(pattern);
 }
 

@@ -1,0 +1,100 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { DRAWING_HEIGHT, DRAWING_WIDTH } from '../../data/vehicles/drawings/drawing';
+import type { ResolvedSegment } from '../../domain/combos/timeline';
+import { createScene } from '../../domain/patterns/scene';
+import type { VehicleProfile } from '../../domain/vehicle/vehicleProfile';
+import { FIXED_COLORS, RADII, SPACING } from '../../theme/tokens';
+import { VehicleCanvas } from './canvas/VehicleCanvas';
+import { getPreviewSegments } from './previewSegments';
+import type { PreviewClock } from './usePreviewClock';
+
+const ASPECT_RATIO = DRAWING_WIDTH / DRAWING_HEIGHT;
+
+interface VehiclePreviewProps {
+  vehicle: VehicleProfile;
+  /** An empty list shows the vehicle unlit. */
+  segments: readonly ResolvedSegment[];
+  /** The controller's output level, from 0 to 100, which scales each light's own brightness. */
+  brightness?: number;
+  /** The name for screen readers. */
+  label: string;
+  clock: PreviewClock;
+  maxHeight?: number;
+}
+
+export function VehiclePreview({
+  vehicle,
+  segments,
+  brightness = 100,
+  label,
+  clock,
+  maxHeight,
+}: VehiclePreviewProps) {
+  const [width, setWidth] = useState(0);
+  const { elapsedMs, isAnimated, isPlaying, setPlaying } = clock;
+  const scene = createScene(vehicle, getPreviewSegments(segments, brightness));
+
+  return (
+    <View style={styles.container}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        style={[styles.drawing, maxHeight !== undefined && { maxWidth: maxHeight * ASPECT_RATIO }]}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {width > 0 && (
+          <VehicleCanvas
+            layoutId={vehicle.layoutId}
+            scene={scene}
+            elapsedMs={elapsedMs}
+            scale={width / DRAWING_WIDTH}
+          />
+        )}
+      </View>
+      {isAnimated && (
+        <Pressable
+          role="button"
+          aria-label={isPlaying ? 'Pause animation' : 'Play animation'}
+          style={({ pressed }) => [styles.overlay, pressed && styles.pressedOverlay]}
+          onPress={() => setPlaying(!isPlaying)}
+        >
+          {!isPlaying && (
+            <View style={styles.playBadge}>
+              <Ionicons name="play" size={16} color={FIXED_COLORS.onFill} aria-hidden />
+            </View>
+          )}
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.tile,
+    backgroundColor: FIXED_COLORS.previewBackground,
+  },
+  drawing: { width: '100%', aspectRatio: ASPECT_RATIO },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    padding: SPACING.small,
+  },
+  pressedOverlay: { backgroundColor: 'rgba(0, 0, 0, 0.25)' },
+  playBadge: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Centres the triangle optically.
+    paddingLeft: 2,
+    borderRadius: RADII.pill,
+    backgroundColor: 'rgba(255, 255, 255, 0.18)',
+  },
+});

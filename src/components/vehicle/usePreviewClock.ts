@@ -1,0 +1,57 @@
+import { use, useEffect, useState } from 'react';
+import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { ResolvedSegment } from '../../domain/combos/timeline';
+import { getSampleElapsedMs } from '../../domain/patterns/samplePattern';
+import { VisibilityContext } from '../layout/VisibilityContext';
+import { useIsForeground } from './useIsForeground';
+import { useReduceMotion } from './useReduceMotion';
+
+export interface PreviewClock {
+  /** Advances on the UI thread. Setting it moves the preview to that instant. */
+  elapsedMs: SharedValue<number>;
+  /** Whether the segments change over time. */
+  isAnimated: boolean;
+  isPlaying: boolean;
+  setPlaying(isPlaying: boolean): void;
+}
+
+/** A single effect that starts paused shows a characteristic instant, since some start dark. */
+function getStillElapsedMs([firstSegment]: readonly ResolvedSegment[]): number {
+  return firstSegment?.durationSec === Infinity ? getSampleElapsedMs(firstSegment.light) : 0;
+}
+
+/**
+ * Runs while `segments` are animated, playing and visible. `getStartElapsedMs` sets the clock each
+ * time it starts to run, and each time that function changes.
+ */
+export function usePreviewClock(
+  segments: readonly ResolvedSegment[],
+  getStartElapsedMs?: () => number,
+): PreviewClock {
+  const isVisible = use(VisibilityContext);
+  const isForeground = useIsForeground();
+  const isMotionReduced = useReduceMotion();
+  const [isPlayRequested, setPlaying] = useState<boolean>();
+  const elapsedMs = useSharedValue(isMotionReduced ? getStillElapsedMs(segments) : 0);
+
+  const isAnimated =
+    segments.length > 1 || segments.some(({ light }) => light.pattern !== 'static');
+  const isPlaying = isAnimated && (isPlayRequested ?? !isMotionReduced);
+  const isRunning = isPlaying && isVisible && isForeground;
+
+  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
+    'worklet';
+    elapsedMs.set(elapsedMs.get() + (timeSincePreviousFrame ?? 0));
+  }, false);
+
+  useEffect(() => {
+    if (getStartElapsedMs) elapsedMs.set(getStartElapsedMs());
+  }, [elapsedMs, getStartElapsedMs]);
+
+  useEffect(() => {
+    if (isRunning && getStartElapsedMs) elapsedMs.set(getStartElapsedMs());
+    frameCallback.setActive(isRunning);
+  }, [elapsedMs, frameCallback, getStartElapsedMs, isRunning]);
+
+  return { elapsedMs, isAnimated, isPlaying, setPlaying };
+}
