@@ -5,7 +5,7 @@ import type { ZoneId } from '../vehicle/zone';
 export interface ResolvedSegment {
   light: Light;
   zones: readonly ZoneId[];
-  /** `Infinity` describes a single effect that runs until it is replaced. */
+  /** Segments of `Infinity` start together and run until they are replaced. */
   durationSec: number;
 }
 
@@ -43,14 +43,15 @@ export function getZoneLights(
         }
       }
     }
-    startMs += durationSec * 1000;
+    if (durationSec !== Infinity) startMs += durationSec * 1000;
   });
   return zoneLights;
 }
 
 /** Returns the first time after `elapsedMs` at which one of the looping `segments` starts. */
 export function getNextStepMs(segments: readonly ResolvedSegment[], elapsedMs: number): number {
-  let stepMs = elapsedMs - (elapsedMs % (getTotalDurationSec(segments) * 1000));
+  const loopMs = getTotalDurationSec(segments) * 1000;
+  let stepMs = Math.floor(elapsedMs / loopMs) * loopMs;
   for (const { durationSec } of segments) {
     stepMs += durationSec * 1000;
     if (stepMs > elapsedMs) break;

@@ -48,3 +48,7 @@ export function patchController(
     controller.id === controllerId ? { ...controller, ...patch } : controller,
   );
 }
+
+export function findBoundController(controllers: readonly Controller[]): Controller | null {
+  return controllers.find(({ bound }) => bound) ?? null;
+}

@@ -41,10 +41,14 @@ function getSingleColourFamily(colour: string): ColourFamily {
 
 /** White and black are neutral: next to one other family, they do not make an effect `multi`. */
 export function getColourFamily(colours: readonly string[]): ColourFamily {
-  const families = new Set(colours.map(getSingleColourFamily));
-  families.delete('white');
-  const [firstFamily = 'white'] = families;
-  return families.size > 1 ? 'multi' : firstFamily;
+  let result: ColourFamily = 'white';
+  for (const colour of colours) {
+    const family = getSingleColourFamily(colour);
+    if (family === 'white' || family === result) continue;
+    if (result !== 'white') return 'multi';
+    result = family;
+  }
+  return result;
 }
 
 /** Accepts 3 or 6 hex digits, with or without `#` and surrounding spaces. */

@@ -1,4 +1,4 @@
-import { MAX_COMBO_COUNT, MAX_CUSTOM_EFFECT_COUNT } from '../limits';
+import { MAX_COMBO_COUNT, MAX_CUSTOM_EFFECT_COUNT, MAX_SEGMENT_COUNT } from '../limits';
 import type { ErrorMessage } from './errorDetails';
 
 export const STORAGE_ERROR_MESSAGES = {
@@ -8,6 +8,7 @@ export const STORAGE_ERROR_MESSAGES = {
   stored_version_newer:
     'Some saved data is from a newer Prowlight, so changes to it aren’t saved. Update the app.',
   stored_value_damaged: 'Some saved data was damaged. Everything readable was kept.',
+  segment_limit: `A combo can have up to ${MAX_SEGMENT_COUNT} segments`,
   combo_limit: `You can keep up to ${MAX_COMBO_COUNT} combos. Delete one first.`,
   custom_effect_limit: `You can keep up to ${MAX_CUSTOM_EFFECT_COUNT} custom effects. Delete one first.`,
 } satisfies Record<string, ErrorMessage>;

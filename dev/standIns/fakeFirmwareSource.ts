@@ -1,0 +1,5 @@
+import type { FirmwareSource } from '../../src/ports/firmwareSource';
+
+export function createFakeFirmwareSource(): FirmwareSource {
+  return { isConfigured: () => true };
+}

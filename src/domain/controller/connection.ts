@@ -1,0 +1,29 @@
+import { hasErrorCode, type AppError } from '../errors/appError';
+import type { ControllerIdentity, DiscoveredController } from './controller';
+
+/** `authenticating` means that the controller waits for its pairing code. */
+export type Connection =
+  | { state: 'disconnected' }
+  | { state: 'connecting' | 'authenticating' | 'connected'; target: ControllerIdentity }
+  | { state: 'error'; target: ControllerIdentity; error: AppError };
+
+export interface Scan {
+  status: 'idle' | 'scanning' | 'finished';
+  /** In order of discovery. */
+  controllers: readonly DiscoveredController[];
+  error: AppError | null;
+}
+
+export const IDLE_SCAN: Scan = { status: 'idle', controllers: [], error: null };
+
+export type ConnectionState = Connection['state'] | 'scanning';
+
+/** A scan for a second controller does not hide the state of the first. */
+export function getConnectionState(connection: Connection, isScanning: boolean): ConnectionState {
+  return connection.state === 'disconnected' && isScanning ? 'scanning' : connection.state;
+}
+
+/** Whether connecting will keep failing until the owner acts. */
+export function isPermanentFailure(error: unknown): boolean {
+  return hasErrorCode(error, 'incompatible', 'app_outdated', 'stale_bond');
+}

@@ -1,0 +1,41 @@
+import { compareVersions } from 'compare-versions';
+import type { ComboContent, Segment } from '../combos/combo';
+import { BLACK, getColourFamily } from '../effects/colour';
+import { applyOverrides, createStaticLight, type Light } from '../effects/light';
+import { findEffectItem } from './effectItem';
+import type { Catalog, ComboItem } from './libraryItem';
+
+const DARK_LIGHT = createStaticLight(BLACK);
+const MAX_TILE_COLOUR_COUNT = 4;
+
+/** A segment's brightness is a percentage of the output brightness, so it defaults to 100. */
+export function getSegmentLight({ effectId, overrides }: Segment, catalog: Catalog): Light {
+  const light = findEffectItem(catalog, effectId)?.light ?? DARK_LIGHT;
+  return applyOverrides({ ...light, brightness: 100 }, overrides);
+}
+
+export function createComboItem(combo: ComboContent, catalog: Catalog): ComboItem {
+  const effects = combo.segments.flatMap(({ effectId }) => findEffectItem(catalog, effectId) ?? []);
+  const segments = combo.segments.map((segment) => ({
+    light: getSegmentLight(segment, catalog),
+    zones: segment.zones,
+    durationSec: segment.durationSec,
+  }));
+  const colours = [...new Set(segments.flatMap(({ light }) => light.colours))];
+  const tileColours = colours.filter((colour) => colour !== BLACK).slice(0, MAX_TILE_COLOUR_COUNT);
+  const firstLight = segments[0]?.light ?? DARK_LIGHT;
+  const minFirmwares = [...new Set(effects.map(({ minFirmware }) => minFirmware))];
+  return {
+    kind: 'combo',
+    id: combo.id,
+    name: combo.name,
+    category: 'custom',
+    colourFamily: getColourFamily(colours),
+    bootOnly: effects.some(({ bootOnly }) => bootOnly),
+    minFirmware: minFirmwares.sort(compareVersions).at(-1) ?? '0.0.0',
+    light: tileColours.length > 0 ? { ...firstLight, colours: tileColours } : DARK_LIGHT,
+    combo,
+    segments,
+    hasMissingEffect: effects.length < segments.length,
+  };
+}

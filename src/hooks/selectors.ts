@@ -1,0 +1,47 @@
+import { getConnectionState, type ConnectionState } from '../domain/controller/connection';
+import type { Installation } from '../domain/library/eligibility';
+import { getFavoriteItems, isFavorite } from '../domain/library/favorite';
+import { listItemUses } from '../domain/library/itemUses';
+import type { LibraryItem } from '../domain/library/libraryItem';
+import { useStoreSelector, useStoreValue } from './useStoreValue';
+
+export function useIsConnected(): boolean {
+  return useStoreSelector('connection', ({ state }) => state === 'connected');
+}
+
+export function useConnectionState(): ConnectionState {
+  const isScanning = useStoreSelector('scan', ({ status }) => status === 'scanning');
+  return getConnectionState(useStoreValue('connection'), isScanning);
+}
+
+export function useInstallation(): Installation {
+  return { controller: useStoreValue('controller'), vehicle: useStoreValue('vehicle') };
+}
+
+export function useLibraryItem(itemId: string | null | undefined): LibraryItem | undefined {
+  return useStoreSelector('catalog', (catalog) => (itemId ? catalog.get(itemId) : undefined));
+}
+
+export function useIsFavorite(itemId: string): boolean {
+  return useStoreSelector('favorites', (favorites) => isFavorite(favorites, itemId));
+}
+
+export function useFavoriteItems(): LibraryItem[] {
+  return getFavoriteItems(useStoreValue('favorites'), useStoreValue('catalog'));
+}
+
+/** Whether the connected controller is showing `itemId`. */
+export function useIsApplied(itemId: string): boolean {
+  const isShown = useStoreSelector('lights', (lights) => lights?.itemId === itemId && lights.on);
+  return useIsConnected() && isShown;
+}
+
+export function useItemUses(itemId: string): string[] {
+  return listItemUses(itemId, {
+    favorites: useStoreValue('favorites'),
+    carSlots: useStoreValue('carSlots'),
+    bootConfigs: useStoreValue('bootConfigs'),
+    controllers: useStoreValue('controllers'),
+    combos: useStoreValue('combos'),
+  });
+}

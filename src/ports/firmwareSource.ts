@@ -1,0 +1,4 @@
+export interface FirmwareSource {
+  /** False in a build without a firmware address. */
+  isConfigured(): boolean;
+}

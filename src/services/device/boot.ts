@@ -1,0 +1,5 @@
+import type { CommandContext } from '../commandContext';
+
+export function createBoot(_context: CommandContext) {
+  return {};
+}

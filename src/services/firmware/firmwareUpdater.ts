@@ -1,0 +1,5 @@
+import type { CommandContext } from '../commandContext';
+
+export function createFirmwareUpdater(_context: CommandContext) {
+  return {};
+}

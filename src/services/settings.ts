@@ -1,0 +1,22 @@
+import { patchController } from '../domain/controller/controller';
+import type { Settings } from '../domain/settings';
+import { vehicleProfileSchema, type VehicleProfile } from '../domain/vehicle/vehicleProfile';
+import type { ServiceContext } from './serviceContext';
+
+export function createSettings({ stores }: ServiceContext) {
+  return {
+    updateSettings(patch: Partial<Settings>): void {
+      stores.settings.update((settings) => ({ ...settings, ...patch }));
+    },
+
+    dismissLoadErrors: () => stores.loadErrors.set([]),
+
+    /** Sets the current controller's vehicle, or the default one when there is no controller. */
+    setVehicle(profile: VehicleProfile): void {
+      const vehicle = vehicleProfileSchema.parse(profile);
+      const controllerId = stores.controller.getState()?.id;
+      if (controllerId === undefined) stores.defaultVehicle.update(() => vehicle);
+      else stores.controllers.update((all) => patchController(all, controllerId, { vehicle }));
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { DEFAULT_VEHICLE } from '../data/vehicles/defaultVehicle';
+import { bootConfigSchema } from '../domain/controller/bootConfig';
+import { controllerSchema } from '../domain/controller/controller';
+import { lightStateSchema } from '../domain/controller/lightState';
+import { DEFAULT_SETTINGS, settingsSchema } from '../domain/settings';
+import { namedVehicleSchema, vehicleProfileSchema } from '../domain/vehicle/vehicleProfile';
+import { createPersistedStore, type Persistence } from './persistedStore';
+import {
+  defineFieldsFormat,
+  defineListFormat,
+  defineRecordFormat,
+  type StoredFormat,
+} from './storedFormat';
+
+const lastControllerFormat = defineFieldsFormat(
+  'lastController',
+  z.object({ controllerId: z.string().nullable(), shouldReconnect: z.boolean() }),
+  { controllerId: null, shouldReconnect: false },
+);
+
+/** The settings, the controllers and the vehicles. */
+export function createSetupStores(persistence: Persistence) {
+  const persist = <T>(format: StoredFormat<T>) => createPersistedStore(persistence, format);
+  return {
+    settings: persist(defineFieldsFormat('settings', settingsSchema, DEFAULT_SETTINGS)),
+    controllers: persist(defineListFormat('controllers', controllerSchema)),
+    lastController: persist(lastControllerFormat),
+    lastLights: persist(defineRecordFormat('lastLights', lightStateSchema.nullable(), null)),
+    bootConfigs: persist(defineListFormat('bootConfigs', bootConfigSchema)),
+    /** The vehicle while there is no current controller. */
+    defaultVehicle: persist(
+      defineRecordFormat('defaultVehicle', vehicleProfileSchema, DEFAULT_VEHICLE),
+    ),
+    importedVehicles: persist(defineListFormat('importedVehicles', namedVehicleSchema)),
+  };
+}
