@@ -1,5 +1,5 @@
+import { createStatusError } from '../../src/adapters/bluetooth/bleState';
 import { createOperation, type Operation } from '../../src/adapters/bluetooth/operation';
-import type { BluetoothStatus } from '../../src/domain/controller/bluetoothStatus';
 import { createEmitter } from '../../src/domain/emitter';
 import { AppError } from '../../src/domain/errors/appError';
 import {
@@ -25,10 +25,6 @@ export interface FakeControllerLink extends ControllerLink {
 interface OpenLink {
   controller: SimulatedController;
   endpoint: ControllerEndpoint;
-}
-
-function createStatusError(status: Exclude<BluetoothStatus, 'ready'>): AppError {
-  return new AppError(status, `Bluetooth is unavailable: status=${status}`);
 }
 
 /** Delivers whole frames through microtasks. Only a scan and a pending connect hold a timer. */

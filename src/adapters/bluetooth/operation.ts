@@ -5,7 +5,6 @@ export interface Operation<T> {
   promise: Promise<T>;
   resolve: (value: T) => void;
   reject: (error: unknown) => void;
-  isSettled: () => boolean;
   /** Runs `cleanup` when the operation settles, or now if it already has. */
   addCleanup: (cleanup: () => void) => void;
   onTimeout: (timeoutMs: number, listener: () => void) => void;
@@ -35,7 +34,6 @@ export function createOperation<T>(): Operation<T> {
     }),
     resolve: (value) => setResult({ status: 'fulfilled', value }),
     reject: (reason) => setResult({ status: 'rejected', reason }),
-    isSettled: () => isSettled,
     addCleanup,
     onTimeout(timeoutMs, listener) {
       const timer = setTimeout(listener, timeoutMs);
