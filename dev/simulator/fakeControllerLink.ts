@@ -16,7 +16,7 @@ import type { ControllerEndpoint, SimulatedController } from './simulatedControl
 
 const MTU = 185;
 
-export interface FakeControllerLink extends ControllerLink {
+interface FakeControllerLink extends ControllerLink {
   /** Loses the open link, as when the phone moves out of range. */
   dropLink(): void;
   getListenerCount(): number;

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { AppError } from '../domain/errors/appError';
+import { parseJson } from '../domain/json';
 
 /** Includes the terminating newline. */
 export const MAX_FRAME_BYTES = 8_192;
@@ -27,15 +28,6 @@ export function splitIntoFragments(bytes: Uint8Array, mtu: number): Uint8Array[]
   );
 }
 
-/** Returns undefined for invalid UTF-8 or JSON, because the protocol skips malformed lines. */
-function parseJsonLine(line: Uint8Array): unknown {
-  try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(line));
-  } catch {
-    return undefined;
-  }
-}
-
 /**
  * Returns a function that takes each fragment of one connection and returns the frames that it
  * completes. Blank, malformed and oversized lines are skipped. Memory use is one fixed buffer.
@@ -53,7 +45,8 @@ export function createFrameDecoder<T>(schema: z.ZodType<T>): (fragment: Uint8Arr
         continue;
       }
       if (lineLength <= buffer.length) {
-        const result = schema.safeParse(parseJsonLine(buffer.subarray(0, lineLength)));
+        const line = new TextDecoder().decode(buffer.subarray(0, lineLength));
+        const result = schema.safeParse(parseJson(line));
         if (result.success) frames.push(result.data);
       }
       lineLength = 0;

@@ -11,6 +11,7 @@ import {
   startScan,
 } from '../support/link';
 import { createWireLight } from '../support/simulator';
+import { advanceTimers } from '../support/timers';
 
 function createFakeLink() {
   const controllers = createSimulatedControllers();
@@ -30,7 +31,7 @@ function createComboFrame(seq, segmentCount) {
   return { op: 'apply', seq, id: 'c_夜のドライブ🚗🚗🚗', segments };
 }
 
-const deliverFrames = () => jest.advanceTimersByTimeAsync(1_000);
+const deliverFrames = () => advanceTimers(1_000);
 
 describe.each([
   ['the fake link', 185, createFakeLink],
@@ -197,7 +198,7 @@ describe.each([
       ['bluetooth_off', () => setStatus('bluetooth_off')],
     ])('reports a loss once with %s and closes the link', async (code, causeLoss) => {
       causeLoss();
-      await jest.advanceTimersByTimeAsync(SUPERVISION_TIMEOUT_MS);
+      await advanceTimers(SUPERVISION_TIMEOUT_MS);
       expect(linkLosses).toMatchObject([{ code }]);
       await expectErrorCode(link.send({ op: 'caps', seq: 1 }), 'not_connected');
     });

@@ -2,12 +2,13 @@ import { FakeBleManager } from '../../dev/simulator/ble/fakeBleManager';
 import { LINK_PROFILES } from '../../dev/simulator/ble/linkProfiles';
 import { createSimulatedControllers } from '../../dev/simulator/controllers';
 import { createBleControllerLink } from '../../src/adapters/bluetooth/bleControllerLink';
+import { advanceTimers } from './timers';
 
 /** Advances the fake timers one at a time until `promise` settles. */
 export async function advanceUntilSettled(promise) {
   let isSettled = false;
   void Promise.allSettled([promise]).then(() => (isSettled = true));
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceTimers();
   while (!isSettled) {
     if (jest.getTimerCount() === 0) throw new Error('The promise is pending and no timer remains');
     await jest.advanceTimersToNextTimerAsync();

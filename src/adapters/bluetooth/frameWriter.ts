@@ -1,7 +1,7 @@
 import type { CommandFrame } from '../../protocol/commands';
 import { NEWLINE_BYTE, encodeFrame, splitIntoFragments } from '../../protocol/framing';
 
-export type FrameWriter = (frame: CommandFrame) => Promise<void>;
+type FrameWriter = (frame: CommandFrame) => Promise<void>;
 
 /** Writes one fragment at a time, because concurrent writes share one ready signal on iOS. */
 export function createFrameWriter(

@@ -1,6 +1,7 @@
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { createBluetoothAdapters } from '../../../src/adapters/bluetooth/createBluetoothAdapters';
 import { advanceUntilSettled, createBleLinkFixture, recordEvents } from '../../support/link';
+import { advanceTimers } from '../../support/timers';
 
 const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } = PermissionsAndroid.PERMISSIONS;
 
@@ -61,7 +62,7 @@ it('emits definite state changes after the first use', async () => {
   const statuses = recordEvents(bluetoothAccess.onStatusChange);
 
   ['Resetting', 'PoweredOff', 'Resetting', 'PoweredOn'].forEach((state) => manager.setState(state));
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceTimers();
 
   expect(statuses).toEqual(['bluetooth_off', 'ready']);
 });
@@ -122,7 +123,7 @@ if (Platform.OS === 'android') {
 
     grantedPermissions = [BLUETOOTH_SCAN, BLUETOOTH_CONNECT];
     onAppStateChange('active');
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTimers();
 
     expect(statuses).toEqual(['ready']);
   });

@@ -3,6 +3,7 @@ import { createBleError } from '../../../dev/simulator/ble/bleError';
 import { WRITE_TIMEOUT_MS } from '../../../src/ports/controllerLink';
 import { advanceUntilSettled, connectBleLinkFixture, expectErrorCode } from '../../support/link';
 import { createApplyCommand } from '../../support/simulator';
+import { advanceTimers } from '../../support/timers';
 
 const FRAME = createApplyCommand({ seq: 1 });
 
@@ -28,7 +29,7 @@ it.each([
   await expectErrorCode(link.send(FRAME), 'write_failed');
 
   await advanceUntilSettled(link.send(FRAME));
-  await jest.advanceTimersByTimeAsync(1_000);
+  await advanceTimers(1_000);
 
   expect(controller.receivedFrames).toEqual([FRAME]);
 });
@@ -47,7 +48,7 @@ it('cancels the transaction of a write that hangs for 3000 ms', async () => {
 it('rejects pending and queued frames on disconnect, and writes no further fragment', async () => {
   const { link, write } = await connectWithFaultyWrite(hangWrite);
   const results = Promise.allSettled([link.send(FRAME), link.send(FRAME)]);
-  await jest.advanceTimersByTimeAsync(100);
+  await advanceTimers(100);
 
   await link.disconnect();
 

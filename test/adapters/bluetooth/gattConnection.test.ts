@@ -7,6 +7,7 @@ import {
   expectErrorCode,
   recordEvents,
 } from '../../support/link';
+import { advanceTimers } from '../../support/timers';
 
 const ACK_LINE = '{"op":"ack","seq":1,"status":"ok"}\n';
 
@@ -45,7 +46,7 @@ describe('connect', () => {
     const connectToDevice = jest.spyOn(manager, 'connectToDevice');
 
     const attempt = link.connect(controllers.old.id);
-    await jest.advanceTimersByTimeAsync(999);
+    await advanceTimers(999);
 
     expect(connectToDevice).not.toHaveBeenCalled();
     expect(await advanceUntilSettled(attempt)).toEqual({ mtu: 185 });
@@ -54,7 +55,7 @@ describe('connect', () => {
   it.each([0, 50, 200, 400])('succeeds %i ms into another attempt', async (delayMs) => {
     const { link, controller } = createBleLinkFixture();
     const firstResult = link.connect(controller.id).catch((error) => error.code);
-    await jest.advanceTimersByTimeAsync(delayMs);
+    await advanceTimers(delayMs);
 
     expect(await advanceUntilSettled(link.connect(controller.id))).toEqual({ mtu: 185 });
     expect(await firstResult).toBe('cancelled');
@@ -105,7 +106,7 @@ describe('disconnect', () => {
   it.each([0, 50, 200, 400, 1_000])('releases everything %i ms after connect', async (delayMs) => {
     const { link, manager, controller } = createBleLinkFixture();
     void Promise.allSettled([link.connect(controller.id)]);
-    await jest.advanceTimersByTimeAsync(delayMs);
+    await advanceTimers(delayMs);
 
     await advanceUntilSettled(link.disconnect());
 
@@ -123,7 +124,7 @@ describe('disconnect', () => {
     });
 
     await expectErrorCode(link.connect(controller.id), 'cancelled');
-    await jest.advanceTimersByTimeAsync(1_000);
+    await advanceTimers(1_000);
 
     expect(manager.getConnectedIds()).toEqual([]);
   });

@@ -6,6 +6,7 @@ import {
   expectErrorCode,
   startScan,
 } from '../../support/link';
+import { advanceTimers } from '../../support/timers';
 
 const DEVICE = { id: 'a', name: null, localName: null, rssi: -60, manufacturerData: null };
 
@@ -48,7 +49,7 @@ it.each(['Unknown', 'Resetting'])('waits while the state is %s', async (state) =
 it('leaks no listener when a second scan starts during the first', async () => {
   const { link, manager } = createBleLinkFixture();
   startScan(link);
-  await jest.advanceTimersByTimeAsync(100);
+  await advanceTimers(100);
 
   await advanceUntilSettled(startScan(link).result);
 
