@@ -29,18 +29,18 @@ export function setPixel(strip: Strip, index: number, colourIndex: number, level
   'worklet';
   const { pixels, colours } = strip;
   const colourCount = colours.length;
-  const wholeIndex = Math.floor(colourIndex);
-  const fromIndex = ((wholeIndex % colourCount) + colourCount) % colourCount;
+  // Fixed point with 8 fractional bits: an interpreter runs integer arithmetic much faster.
+  const fixedIndex = (colourIndex * 256) | 0;
+  const scale = (level * strip.gain * 256 + 0.5) | 0;
+  const fromIndex = (((fixedIndex >> 8) % colourCount) + colourCount) % colourCount;
   const from = colours[fromIndex] ?? 0;
   const to = colours[(fromIndex + 1) % colourCount] ?? 0;
-  const scale = level * strip.gain;
-  const toWeight = (colourIndex - wholeIndex) * scale;
-  const fromWeight = scale - toWeight;
+  const toWeight = (fixedIndex & 0xff) * scale;
+  const fromWeight = 256 * scale - toWeight;
   const offset = strip.byteOffset + index * strip.byteStride;
-  // The store truncates, so adding 0.5 rounds without the cost of a call to Math.round.
-  pixels[offset] = (from >> 16) * fromWeight + (to >> 16) * toWeight + 0.5;
-  pixels[offset + 1] = ((from >> 8) & 0xff) * fromWeight + ((to >> 8) & 0xff) * toWeight + 0.5;
-  pixels[offset + 2] = (from & 0xff) * fromWeight + (to & 0xff) * toWeight + 0.5;
+  pixels[offset] = ((from >> 16) * fromWeight + (to >> 16) * toWeight) >> 16;
+  pixels[offset + 1] = (((from >> 8) & 0xff) * fromWeight + ((to >> 8) & 0xff) * toWeight) >> 16;
+  pixels[offset + 2] = ((from & 0xff) * fromWeight + (to & 0xff) * toWeight) >> 16;
   pixels[offset + 3] = 0xff;
 }
 

@@ -13,8 +13,12 @@ const SAMPLE_PHASES: Partial<Record<Pattern, number>> = {
   dissolve: 0.6,
 };
 
-/** These patterns light all LEDs alike, so their samples span this range of phases instead. */
-const SAMPLE_PHASE_SPANS: Partial<Record<Pattern, number>> = { breathe: 1.6, strobe: 1.4, fade: 2 };
+/** These patterns change all LEDs at once, so their samples are taken at successive phases. */
+const PHASE_SERIES: Partial<Record<Pattern, { start: number; step: number }>> = {
+  breathe: { start: 1, step: 0.22 },
+  strobe: { start: 0.05, step: 0.2 },
+  fade: { start: 0, step: 0.35 },
+};
 
 /** Returns the instant that stands for `light` in a still picture. */
 export function getSampleElapsedMs(light: Light): number {
@@ -25,16 +29,10 @@ export function getSampleElapsedMs(light: Light): number {
 export function samplePatternLevels(light: Light, count: number): number[] {
   const parsedLight = parseLight({ ...light, brightness: 100, runTimeSec: null });
   const pixels = createPixelBuffer(count);
-  const stepMs = ((SAMPLE_PHASE_SPANS[light.pattern] ?? 0) * getCycleMs(light)) / count;
-  const startMs = getSampleElapsedMs(light) - (stepMs * (count - 1)) / 2;
+  const range = { offset: 0, count, reversed: false };
+  const { start = SAMPLE_PHASES[light.pattern] ?? 0, step = 0 } = PHASE_SERIES[light.pattern] ?? {};
   return Array.from({ length: count }, (_, index) => {
-    // The added millisecond keeps a sample off the edge of a strobe's flash.
-    renderLight(
-      pixels,
-      { offset: 0, count, reversed: false },
-      parsedLight,
-      startMs + index * stepMs + 1,
-    );
+    renderLight(pixels, range, parsedLight, (start + index * step) * getCycleMs(light));
     const offset = index * BYTES_PER_PIXEL;
     return Math.max(...pixels.subarray(offset, offset + 3)) / 0xff;
   });

@@ -35,7 +35,6 @@ export const PICKUP_DRAWING: Drawing = {
     ['slat', 'M64 143H88M64 148H90', 'mirrored'],
     ['opening', 'M128 142H232L228 155H132Z'],
     ['slat', 'M136 148.5H224'],
-    ['trim', 'M116 161H244L238 166H122Z'],
     ['opening', GRILLE_PATH],
     ['slat', 'M113 93H247M114 99H246M116 116H244M117 122H243'],
     ['metal', 'M112 104H248L247 111H113Z'],
@@ -46,6 +45,6 @@ export const PICKUP_DRAWING: Drawing = {
     leftIntake: 'M56 139L57 149Q57 153 61 153H97',
     rightIntake: 'M304 139L303 149Q303 153 299 153H263',
     dashboard: 'M104 60Q180 57 256 60',
-    underglow: 'M98 168H262',
+    underglow: 'M99 164H261',
   },
 };

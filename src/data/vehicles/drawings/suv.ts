@@ -42,6 +42,6 @@ export const SUV_DRAWING: Drawing = {
     leftIntake: 'M58 119L60 138Q61 143 66 143L94 145',
     rightIntake: 'M302 119L300 138Q299 143 294 143L266 145',
     dashboard: 'M102 59C140 56 220 56 258 59',
-    underglow: 'M96 169H264',
+    underglow: 'M97 168H263',
   },
 };

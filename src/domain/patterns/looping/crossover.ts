@@ -1,6 +1,7 @@
 import { setPixel, type Strip } from '../pixelBuffer';
 import { clampLevel } from '../waveforms';
 
+const PASSES_PER_CYCLE = 0.7;
 const START_POSITION = 0.2;
 const BEAM_RADIUS = 0.22;
 
@@ -8,8 +9,9 @@ const BEAM_RADIUS = 0.22;
 export function renderCrossover(strip: Strip, phase: number): void {
   'worklet';
   const { ledCount } = strip;
-  const passIndex = Math.floor(START_POSITION + phase);
-  const beamPosition = START_POSITION + phase - passIndex;
+  const passPhase = START_POSITION + phase * PASSES_PER_CYCLE;
+  const passIndex = Math.floor(passPhase);
+  const beamPosition = passPhase - passIndex;
   for (let index = 0; index < ledCount; index++) {
     const position = (index + 0.5) / ledCount;
     const forwardDistance = (position - beamPosition) / BEAM_RADIUS;

@@ -4,16 +4,15 @@ import { clampLevel, getFraction, getNoise } from '../waveforms';
 const FLAME_COUNT = 5;
 /** The level reverses at most once a step, which keeps it within 3 flashes a second. */
 const STEPS_PER_CYCLE = 5;
-const MIN_LEVEL = 0.3;
+const MIN_LEVEL = 0.35;
 
 function getFlameLevel(flameIndex: number, phase: number): number {
   'worklet';
   const stepPhase = phase * STEPS_PER_CYCLE;
   const seed = Math.floor(stepPhase) * FLAME_COUNT + (flameIndex % FLAME_COUNT);
-  const blend = getFraction(stepPhase);
-  return clampLevel(
-    MIN_LEVEL + getNoise(seed) * (1 - blend) + getNoise(seed + FLAME_COUNT) * blend,
-  );
+  const fromLevel = clampLevel(MIN_LEVEL + getNoise(seed));
+  const toLevel = clampLevel(MIN_LEVEL + getNoise(seed + FLAME_COUNT));
+  return fromLevel + (toLevel - fromLevel) * getFraction(stepPhase);
 }
 
 /** Draws a row of flames of random level. Each has the first colour at its centre. */

@@ -3,7 +3,7 @@ import { getRaisedCosine } from '../waveforms';
 
 const CREST_COUNT = 2;
 const DRIFTS_PER_CYCLE = 0.125;
-const MIN_LEVEL = 0.35;
+const MIN_LEVEL = 0.5;
 
 /** Rolls soft crests of brightness over a slowly drifting gradient. */
 export function renderWave(strip: Strip, phase: number): void {
