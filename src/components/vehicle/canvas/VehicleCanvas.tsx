@@ -1,6 +1,12 @@
-import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
+import { Canvas, Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
 import { StyleSheet } from 'react-native';
-import { useAnimatedReaction, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import type { Scene } from '../../../domain/patterns/scene';
 import type { LayoutId } from '../../../domain/vehicle/vehicleProfile';
 import { drawVehicle } from './drawVehicle';
@@ -12,6 +18,21 @@ interface VehicleCanvasProps {
   elapsedMs: SharedValue<number>;
   /** Points per drawing unit. */
   scale: number;
+}
+
+/** On mount, Skia reads the current picture from the JS thread, so disposal must lag behind. */
+const RETAINED_PICTURE_COUNT = 8;
+
+function usePictureDisposal(picture: DerivedValue<SkPicture>): void {
+  const retainedPictures = useSharedValue<SkPicture[]>([]);
+  useAnimatedReaction(
+    () => picture.get(),
+    (current, previous) => {
+      const pictures = retainedPictures.get();
+      if (current !== previous) pictures.push(current);
+      if (pictures.length > RETAINED_PICTURE_COUNT) pictures.shift()?.dispose();
+    },
+  );
 }
 
 export function VehicleCanvas({ layoutId, scene, elapsedMs, scale }: VehicleCanvasProps) {
@@ -27,12 +48,7 @@ export function VehicleCanvas({ layoutId, scene, elapsedMs, scale }: VehicleCanv
     return recording;
   });
 
-  useAnimatedReaction(
-    () => picture.get(),
-    (current, previous) => {
-      if (previous !== current) previous?.dispose();
-    },
-  );
+  usePictureDisposal(picture);
 
   return (
     <Canvas style={styles.canvas}>

@@ -30,7 +30,7 @@ const STRIP_LAYERS: GlowLayer[] = [
   { radiusX: 6, radiusY: 6, offsetY: 0, spacing: 3, alpha: 0.3 },
   { radiusX: 1.8, radiusY: 1.8, offsetY: 0, spacing: 1.2, alpha: 1 },
 ];
-const GROUND_LAYER: GlowLayer = { radiusX: 34, radiusY: 20, offsetY: 17, spacing: 6, alpha: 0.16 };
+const GROUND_LAYER: GlowLayer = { radiusX: 34, radiusY: 23, offsetY: 15, spacing: 6, alpha: 0.14 };
 
 const FAN_TRIANGLE_COUNT = 8;
 const RIM_DIRECTIONS = Array.from({ length: FAN_TRIANGLE_COUNT }, (_, index) => {
