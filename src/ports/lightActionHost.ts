@@ -6,7 +6,7 @@ export type LightActionHandler = (request: LightActionRequest) => Promise<LightA
 
 /** The system's widgets and voice shortcuts. */
 export interface LightActionHost {
-  /** Requests that arrive before this call wait for it. */
+  /** Call this while the entry file is evaluated. The request of a cold start waits until then. */
   setRequestHandler(handler: LightActionHandler): void;
   /** Stores `snapshot` outside the app's process, and redraws the widgets from it. */
   publishSnapshot(snapshot: WidgetSnapshot): Promise<void>;
