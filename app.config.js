@@ -1,3 +1,6 @@
+const withAppIntents = require('./plugins/withAppIntents');
+const withDensityConfigChange = require('./plugins/withDensityConfigChange');
+
 const APP_ID = 'app.prowlight';
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -8,8 +11,21 @@ module.exports = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
+  },
+  android: {
+    package: APP_ID,
+    // Expo's template declares these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
   plugins: [
     [
       'react-native-ble-plx',
@@ -19,5 +35,10 @@ module.exports = {
         bluetoothAlwaysPermission: 'Prowlight uses Bluetooth to control your car’s lights.',
       },
     ],
+    // Widget buttons need iOS 17, and Xcode 27 needs the scene lifecycle.
+    ['expo-build-properties', { ios: { deploymentTarget: '17.0', enableSceneSupport: true } }],
+    withAppIntents,
+    withDensityConfigChange,
+    '@bacons/apple-targets',
   ],
 };
