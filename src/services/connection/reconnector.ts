@@ -15,6 +15,7 @@ export function startReconnector(
 ): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let backoffMs = MIN_BACKOFF_MS;
+  let attemptStartedAtMs = 0;
 
   function getTarget(): Controller | null {
     const isDue =
@@ -41,6 +42,7 @@ export function startReconnector(
     cancelRetry();
     const target = getTarget();
     if (!target) return;
+    attemptStartedAtMs = performance.now();
     sessions.openSession(target, 'automatic').catch((error: unknown) => {
       // An AppError is expected while the car is off. Closing the session has scheduled the retry.
       if (!(error instanceof AppError)) reportError(error);
@@ -50,10 +52,12 @@ export function startReconnector(
   function updateRetry(): void {
     if (stores.connection.getState().state === 'connected') backoffMs = MIN_BACKOFF_MS;
     if (!shouldRetry()) return cancelRetry();
+    // The back-off runs from an attempt's start, since one that timed out has already waited.
+    const delayMs = Math.max(MIN_BACKOFF_MS, attemptStartedAtMs + backoffMs - performance.now());
     timer ??= setTimeout(() => {
       backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS);
       attemptConnection();
-    }, backoffMs);
+    }, delayMs);
   }
 
   function reconnectNow(): void {
