@@ -20,3 +20,9 @@ export const LED_COUNT_RANGE: IntegerRange = { min: 1, max: 300 };
 export function clampToRange(value: number, { min, max }: IntegerRange): number {
   return Math.min(max, Math.max(min, value));
 }
+
+/** Returns null unless `text` is a whole number within `range`, with any surrounding spaces. */
+export function parseInteger(text: string, range: IntegerRange): number | null {
+  const value = /^\d+$/.test(text.trim()) ? Number(text) : Number.NaN;
+  return clampToRange(value, range) === value ? value : null;
+}

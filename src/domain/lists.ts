@@ -10,3 +10,7 @@ export function upsertRecord<T extends { id: string }>(records: readonly T[], re
     ? records.map((existing) => (existing.id === record.id ? record : existing))
     : [...records, record];
 }
+
+export function insertItem<T>(items: readonly T[], index: number, item: T): T[] {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}

@@ -1,8 +1,9 @@
 import { getConnectionState, type ConnectionState } from '../domain/controller/connection';
+import { resolveCarSlots, type ResolvedCarSlot } from '../domain/library/carSlot';
 import type { Installation } from '../domain/library/eligibility';
 import { getFavoriteItems, isFavorite } from '../domain/library/favorite';
 import { listItemUses } from '../domain/library/itemUses';
-import type { LibraryItem } from '../domain/library/libraryItem';
+import type { ComboItem, LibraryItem } from '../domain/library/libraryItem';
 import { useStoreSelector, useStoreValue } from './useStoreValue';
 
 export function useIsConnected(): boolean {
@@ -44,4 +45,17 @@ export function useItemUses(itemId: string): string[] {
     controllers: useStoreValue('controllers'),
     combos: useStoreValue('combos'),
   });
+}
+
+/** The newest combo comes first. */
+export function useComboItems(): ComboItem[] {
+  return [...useStoreValue('catalog').values()].filter((item) => item.kind === 'combo').reverse();
+}
+
+export function useResolvedCarSlots(): ResolvedCarSlot[] {
+  return resolveCarSlots(
+    useStoreValue('carSlots'),
+    useStoreValue('catalog'),
+    useStoreValue('slotInstallation'),
+  );
 }

@@ -69,4 +69,5 @@ export type Stores = ReturnType<typeof createStores>;
 export async function loadStores(stores: Stores): Promise<void> {
   const loads = Object.values(stores).map((store) => ('load' in store ? store.load() : null));
   stores.loadErrors.set((await Promise.all(loads)).filter((error) => error !== null));
+  stores.isLoaded.set(true);
 }

@@ -10,6 +10,7 @@ import { createValueStore } from './valueStore';
 /** State that lasts until the process ends. */
 export function createTransientStores() {
   return {
+    isLoaded: createValueStore(false),
     /** Kept for Home, because a widget can load storage long before any screen can show a toast. */
     loadErrors: createValueStore<readonly AppError[]>([]),
     /** Null until the status may be read without a permission prompt. */

@@ -4,11 +4,13 @@ export const FIXED_COLORS = {
   powerOn: '#047857',
   danger: '#b91c1c',
   ring: '#3b82f6',
+  switchOff: '#6b7280',
   onFill: '#ffffff',
   previewBackground: '#05070d',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   /** Behind a badge or an icon that sits on a gradient or on the preview. */
   scrim: 'rgba(17, 24, 39, 0.88)',
+  warningOnScrim: '#fbbf24',
 };
 
 export const DARK_COLORS = {
@@ -26,6 +28,7 @@ export const DARK_COLORS = {
   dangerText: '#fca5a5',
   favorite: '#fb7185',
   sliderThumb: '#ffffff',
+  sliderTrack: '#4b5563',
 };
 
 export type ThemeColors = typeof DARK_COLORS;
@@ -46,6 +49,7 @@ export const LIGHT_COLORS: ThemeColors = {
   dangerText: '#b91c1c',
   favorite: '#e11d48',
   sliderThumb: '#2563eb',
+  sliderTrack: '#c3c9d3',
 };
 
 export const MENU_COLORS = {
@@ -78,3 +82,4 @@ export const RADII = { tile: 8, card: 12, sheet: 20, pill: 999 };
 export const OUTLINE_WIDTH = 2;
 export const MIN_TOUCH_SIZE = 44;
 export const OPACITY = { pressed: 0.6, disabled: 0.45 };
+export const MAX_FONT_SCALE = 2;

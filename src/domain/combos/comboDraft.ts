@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { AppError } from '../errors/appError';
 import { MAX_SEGMENT_COUNT } from '../limits';
 import { idSchema } from '../schemas';
 import { getNameError } from '../text';
@@ -44,4 +45,17 @@ export function getDraftErrors(draft: ComboDraft): Record<'name' | 'segments', s
     name: getNameError(draft.name),
     segments: draft.segments.length === 0 ? 'Add at least one segment' : null,
   };
+}
+
+export function assertSegmentCount(segmentCount: number): void {
+  if (segmentCount > MAX_SEGMENT_COUNT) {
+    throw new AppError(
+      'segment_limit',
+      `segmentCount=${segmentCount} is above ${MAX_SEGMENT_COUNT}`,
+    );
+  }
+}
+
+export function getDraftTitle(draft: ComboDraft): string {
+  return draft.name.trim() || 'New combo';
 }

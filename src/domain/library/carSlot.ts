@@ -3,6 +3,8 @@ import { createEffectRef, effectRefSchema, type EffectRef } from '../effects/eff
 import { CAR_SLOT_COUNT } from '../limits';
 import { moveItem } from '../lists';
 import { createIntegerSchema } from '../schemas';
+import { getSlotRejectionReason, type Installation } from './eligibility';
+import type { Catalog, LibraryItem } from './libraryItem';
 
 export const carSlotSchema = z.object({
   index: createIntegerSchema({ min: 0, max: CAR_SLOT_COUNT - 1 }),
@@ -38,4 +40,30 @@ export function moveCarSlot(
 
 export function removeFromCarSlots(slots: readonly CarSlot[], itemId: string): CarSlot[] {
   return slots.map((slot) => (slot.ref?.id === itemId ? { ...slot, ref: null } : slot));
+}
+
+export interface ResolvedCarSlot {
+  index: number;
+  item: LibraryItem | undefined;
+  /** Set when the item has become ineligible since it was added. */
+  rejectionReason: string | null;
+}
+
+export function resolveCarSlots(
+  slots: readonly CarSlot[],
+  catalog: Catalog,
+  installation: Installation,
+): ResolvedCarSlot[] {
+  return slots.map(({ index, ref }) => {
+    const item = ref ? catalog.get(ref.id) : undefined;
+    return {
+      index,
+      item,
+      rejectionReason: item ? getSlotRejectionReason(item, installation) : null,
+    };
+  });
+}
+
+export function formatSlotUsage(slots: readonly CarSlot[]): string {
+  return `${slots.filter(({ ref }) => ref !== null).length} of ${CAR_SLOT_COUNT} slots used`;
 }

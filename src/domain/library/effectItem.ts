@@ -7,7 +7,7 @@ import { getOneShotDurationSec, isOneShotPattern } from '../patterns/pattern';
 import type { ZoneId } from '../vehicle/zone';
 import type { Catalog, EffectItem } from './libraryItem';
 
-const ONE_SHOT_REPLAY_DELAY_SEC = 1;
+const REPLAY_DELAY_SEC = 2;
 
 export function createEffectItem(effect: Effect, adjustment: Overrides): EffectItem {
   const { id, name, category, bootOnly, minFirmware } = effect;
@@ -41,10 +41,10 @@ export function getLightToApply(
   return applyOverrides(effect, { ...overrides, brightness });
 }
 
-/** Describes one light for the vehicle preview. A welcome animation repeats there. */
+/** Describes one light for the vehicle preview. An animation that ends is repeated there. */
 export function createPreviewSegments(light: Light, zones: readonly ZoneId[]): ResolvedSegment[] {
-  const durationSec = isOneShotPattern(light.pattern)
-    ? getOneShotDurationSec(light.speed) + ONE_SHOT_REPLAY_DELAY_SEC
-    : Infinity;
-  return [{ light, zones, durationSec }];
+  const animationSec = isOneShotPattern(light.pattern)
+    ? getOneShotDurationSec(light.speed)
+    : (light.runTimeSec ?? Infinity);
+  return [{ light, zones, durationSec: animationSec + REPLAY_DELAY_SEC }];
 }

@@ -1,9 +1,11 @@
 import { compare } from 'compare-versions';
+import type { Segment } from '../combos/combo';
 import { getPhoneTimedReason } from '../combos/phoneTimed';
 import type { Controller } from '../controller/controller';
 import { PATTERN_LABELS, type Pattern } from '../patterns/pattern';
 import { getTotalLedCount } from '../vehicle/ledRange';
 import { getMissingZones, type VehicleProfile } from '../vehicle/vehicleProfile';
+import { formatZones } from '../vehicle/zone';
 import type { LibraryItem } from './libraryItem';
 
 /** Where an item would run. `controller` is null until the owner has connected one. */
@@ -82,4 +84,23 @@ export function getSlotRejectionReason(
     return 'Phone-timed combos can’t go in a car slot';
   }
   return getRunRejectionReason(item, installation);
+}
+
+export function listItemBadges(item: LibraryItem, controller: Controller | null): string[] {
+  return [
+    ...(item.bootOnly ? ['Boot-only'] : []),
+    ...(isPhoneTimed(item, controller) ? ['Phone-timed'] : []),
+  ];
+}
+
+/** The flag on a segment's row. `effect` is what its `effectId` resolves to. */
+export function getSegmentFlag(
+  segment: Segment,
+  effect: LibraryItem | undefined,
+  { controller, vehicle }: Installation,
+): string | null {
+  if (!effect) return 'Choose another effect';
+  const missingZones = getMissingZones(vehicle, segment.zones);
+  if (missingZones.length > 0) return `Not installed: ${formatZones(missingZones)}`;
+  return getUnsupportedReason(effect, controller);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createEffectRef, effectRefSchema, type EffectRef } from '../effects/effect';
-import { moveItem } from '../lists';
+import { insertItem, moveItem } from '../lists';
 import type { Catalog, LibraryItem } from './libraryItem';
 
 export const favoriteSchema = z.object({
@@ -11,7 +11,7 @@ export const favoriteSchema = z.object({
 /** A list of favorites is always sorted by `order`. */
 export type Favorite = z.infer<typeof favoriteSchema>;
 
-function renumberFavorites(favorites: readonly Pick<Favorite, 'effectRef'>[]): Favorite[] {
+function renumberFavorites(favorites: readonly Favorite[]): Favorite[] {
   return favorites.map(({ effectRef }, order) => ({ effectRef, order }));
 }
 
@@ -30,8 +30,8 @@ export function insertFavorite(
   index = favorites.length,
 ): readonly Favorite[] {
   if (isFavorite(favorites, ref.id)) return favorites;
-  const favorite = { effectRef: createEffectRef(ref) };
-  return renumberFavorites([...favorites.slice(0, index), favorite, ...favorites.slice(index)]);
+  const favorite = { effectRef: createEffectRef(ref), order: index };
+  return renumberFavorites(insertItem(favorites, index, favorite));
 }
 
 export function removeFavorite(favorites: readonly Favorite[], itemId: string): Favorite[] {

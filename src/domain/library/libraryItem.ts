@@ -1,7 +1,7 @@
 import type { ComboContent } from '../combos/combo';
 import { getTotalDurationSec, type ResolvedSegment } from '../combos/timeline';
 import type { ColourFamily } from '../effects/colour';
-import type { Effect, EffectCategory } from '../effects/effect';
+import { CATEGORY_LABELS, type Effect, type EffectCategory } from '../effects/effect';
 import type { Light, Overrides } from '../effects/light';
 import { PATTERN_LABELS } from '../patterns/pattern';
 import { formatCount, formatDuration } from '../text';
@@ -42,4 +42,12 @@ export function formatItemSummary(item: LibraryItem): string {
   if (item.kind === 'effect') return PATTERN_LABELS[item.light.pattern];
   const duration = formatDuration(getTotalDurationSec(item.segments));
   return `${formatCount(item.segments.length, 'segment')} · ${duration}`;
+}
+
+export function getKindLabel(item: LibraryItem): string {
+  return item.kind === 'combo' ? 'Combo' : CATEGORY_LABELS[item.category];
+}
+
+export function formatItemSubtitle(item: LibraryItem): string {
+  return `${getKindLabel(item)} · ${formatItemSummary(item)}`;
 }

@@ -1,5 +1,6 @@
 import type { ComboContent } from '../../domain/combos/combo';
 import {
+  assertSegmentCount,
   createComboDraft,
   getDraftErrors,
   getSavedSegments,
@@ -8,7 +9,7 @@ import {
 } from '../../domain/combos/comboDraft';
 import { AppError, throwIfRejected } from '../../domain/errors/appError';
 import { createId } from '../../domain/ids';
-import { MAX_COMBO_COUNT, MAX_SEGMENT_COUNT } from '../../domain/limits';
+import { MAX_COMBO_COUNT } from '../../domain/limits';
 import { upsertRecord } from '../../domain/lists';
 import { createCopyName } from '../../domain/text';
 import type { ServiceContext } from '../serviceContext';
@@ -16,6 +17,10 @@ import type { ServiceContext } from '../serviceContext';
 export function createCombos({ stores }: ServiceContext) {
   function findCombo(comboId: string) {
     return stores.combos.getState().find(({ id }) => id === comboId);
+  }
+
+  function findDraft(comboId: string) {
+    return stores.comboDrafts.getState().find(({ id }) => id === comboId);
   }
 
   function assertCanAddCombo(): void {
@@ -32,14 +37,8 @@ export function createCombos({ stores }: ServiceContext) {
   /** A draft is stored only while it differs from the saved combo. */
   function editDraft(comboId: string, getNextDraft: (draft: ComboDraft) => ComboDraft): void {
     const savedCombo = findCombo(comboId);
-    const storedDraft = stores.comboDrafts.getState().find(({ id }) => id === comboId);
-    const draft = getNextDraft(storedDraft ?? createComboDraft(comboId, savedCombo));
-    if (draft.segments.length > MAX_SEGMENT_COUNT) {
-      throw new AppError(
-        'segment_limit',
-        `Segment count=${draft.segments.length} is past the limit`,
-      );
-    }
+    const draft = getNextDraft(findDraft(comboId) ?? createComboDraft(comboId, savedCombo));
+    assertSegmentCount(draft.segments.length);
     if (!hasUnsavedEdits(draft, savedCombo)) return discardDraft(comboId);
     stores.comboDrafts.update((drafts) => upsertRecord(drafts, draft));
   }
@@ -78,6 +77,7 @@ export function createCombos({ stores }: ServiceContext) {
       return copyName;
     },
 
+    hasDraft: (comboId: string) => findDraft(comboId) !== undefined,
     editDraft,
     discardDraft,
     saveCombo,

@@ -1,0 +1,143 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { NAMED_COLOURS } from '../../data/namedColours';
+import { BLACK, parseHexColour } from '../../domain/effects/colour';
+import { MAX_COLOUR_COUNT } from '../../domain/limits';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { SPACING } from '../../theme/tokens';
+import { FieldError } from '../controls/FieldError';
+import { IconButton } from '../controls/IconButton';
+import { TextField } from '../controls/TextField';
+import { AppText } from '../text/AppText';
+import { ColourDot } from './ColourDot';
+import { ColourSliders } from './ColourSliders';
+
+const HEX_FIELD_WIDTH = 112;
+
+interface ColourEditorProps {
+  colours: readonly string[];
+  onChange: (colours: string[]) => void;
+}
+
+export function ColourEditor({ colours, onChange }: ColourEditorProps) {
+  const { fontScale } = useWindowDimensions();
+  const [pressedIndex, setPressedIndex] = useState(0);
+  const [hexText, setHexText] = useState<string | null>(null);
+  const [error, setError] = useState<string | null>(null);
+  const selectedIndex = Math.min(pressedIndex, colours.length - 1);
+  const selectedColour = colours[selectedIndex] ?? BLACK;
+
+  function selectIndex(index: number) {
+    setPressedIndex(index);
+    setHexText(null);
+    setError(null);
+  }
+
+  function replaceColour(nextColour: string) {
+    selectIndex(selectedIndex);
+    onChange(colours.map((colour, index) => (index === selectedIndex ? nextColour : colour)));
+  }
+
+  function addColour() {
+    if (colours.length === MAX_COLOUR_COUNT) {
+      return setError(`An effect can have up to ${MAX_COLOUR_COUNT} colours`);
+    }
+    selectIndex(colours.length);
+    onChange([...colours, selectedColour]);
+  }
+
+  function removeColour() {
+    selectIndex(selectedIndex);
+    onChange(colours.filter((_, index) => index !== selectedIndex));
+  }
+
+  function typeHex(text: string) {
+    const colour = parseHexColour(text);
+    if (colour) replaceColour(colour);
+    setHexText(text);
+  }
+
+  function finishHex() {
+    if (hexText === null || parseHexColour(hexText)) setHexText(null);
+    else setError('Enter a hex colour, such as #FF0040');
+  }
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <AppText variant="label" style={styles.label}>
+          Colours
+        </AppText>
+        <View role="radiogroup" aria-label="Colours" style={styles.dots}>
+          {colours.map((colour, index) => (
+            <ColourDot
+              key={index}
+              colour={colour}
+              label={`Colour ${index + 1}`}
+              size={32}
+              isSelected={index === selectedIndex}
+              onPress={() => selectIndex(index)}
+            />
+          ))}
+        </View>
+        <View style={styles.dots}>
+          <IconButton
+            icon="remove-circle-outline"
+            label="Remove colour"
+            disabled={colours.length === 1}
+            onPress={removeColour}
+          />
+          <IconButton icon="add-circle-outline" label="Add colour" onPress={addColour} />
+        </View>
+      </View>
+      <ColourSliders colour={selectedColour} onChange={replaceColour} />
+      <View style={layoutStyles.row}>
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label="Swatches"
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.swatches}
+        >
+          {Object.entries(NAMED_COLOURS).map(([name, colour]) => (
+            <ColourDot
+              key={name}
+              colour={colour}
+              label={name}
+              size={28}
+              isSelected={colour === selectedColour}
+              onPress={() => replaceColour(colour)}
+            />
+          ))}
+        </ScrollView>
+        <View style={{ width: HEX_FIELD_WIDTH * Math.min(fontScale, 1.8) }}>
+          <TextField
+            label="Hex colour"
+            isLabelHidden
+            value={hexText ?? selectedColour}
+            onChangeText={typeHex}
+            onBlur={finishHex}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            selectTextOnFocus
+          />
+        </View>
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginRight: -SPACING.small,
+  },
+  label: { flexGrow: 1 },
+  dots: { flexDirection: 'row' },
+  swatches: { marginLeft: -SPACING.tiny },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { FlatList } from 'react-native-actions-sheet';
+import { SPACING } from '../../theme/tokens';
+import { Divider } from '../lists/Divider';
+
+interface SheetListProps<T> {
+  items: readonly T[];
+  getKey: (item: T) => string;
+  renderRow: (item: T) => ReactElement;
+  emptyState: ReactElement;
+}
+
+/** A long list in a `Sheet` with `hasOwnScroll`. Its height does not change with a search. */
+export function SheetList<T>({ items, getKey, renderRow, emptyState }: SheetListProps<T>) {
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => renderRow(item)}
+      ItemSeparatorComponent={Divider}
+      ListEmptyComponent={emptyState}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { height: 520, flexShrink: 1 },
+  content: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.tiny },
+});
