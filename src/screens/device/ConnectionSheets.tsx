@@ -1,0 +1,3 @@
+export function ConnectionSheets() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/layout/Screen';
+
+export function DeviceScreen() {
+  return <Screen title="Device">{null}</Screen>;
+}

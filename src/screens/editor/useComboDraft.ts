@@ -1,0 +1,57 @@
+import { createComboDraft, getDraftTitle, type DraftSegment } from '../../domain/combos/comboDraft';
+import { createId } from '../../domain/ids';
+import { createComboItem } from '../../domain/library/comboItem';
+import { insertItem, moveItem } from '../../domain/lists';
+import { useServices } from '../../hooks/useServices';
+import { useStoreSelector, useStoreValue } from '../../hooks/useStoreValue';
+
+/** The combo in the editor. Every edit goes to the stored draft, so it survives the process. */
+export function useComboDraft(comboId: string) {
+  const { combos, notifier, reportError } = useServices();
+  const catalog = useStoreValue('catalog');
+  const savedCombo = useStoreSelector('combos', (all) => all.find(({ id }) => id === comboId));
+  const storedDraft = useStoreSelector('comboDrafts', (all) =>
+    all.find(({ id }) => id === comboId),
+  );
+  const draft = storedDraft ?? createComboDraft(comboId, savedCombo);
+
+  function editSegments(getNextSegments: (segments: DraftSegment[]) => DraftSegment[]) {
+    try {
+      combos.editDraft(comboId, (current) => ({
+        ...current,
+        segments: getNextSegments(current.segments),
+      }));
+    } catch (error) {
+      reportError(error);
+    }
+  }
+
+  /** Returns the key of the new row. */
+  function insertSegment(index: number, segment: Omit<DraftSegment, 'key'>): string {
+    const key = createId('segment');
+    editSegments((segments) => insertItem(segments, index, { ...segment, key }));
+    return key;
+  }
+
+  return {
+    draft,
+    item: createComboItem({ ...draft, name: getDraftTitle(draft) }, catalog),
+    isSaved: savedCombo !== undefined,
+    hasEdits: storedDraft !== undefined,
+    insertSegment,
+    setName: (name: string) => combos.editDraft(comboId, (current) => ({ ...current, name })),
+    moveSegment: (fromIndex: number, toIndex: number) =>
+      editSegments((segments) => moveItem(segments, fromIndex, toIndex)),
+    replaceSegment: (segment: DraftSegment) =>
+      editSegments((segments) =>
+        segments.map((current) => (current.key === segment.key ? segment : current)),
+      ),
+    removeSegment(index: number, segment: DraftSegment) {
+      editSegments((segments) => segments.filter(({ key }) => key !== segment.key));
+      const action = { label: 'Undo', onPress: () => insertSegment(index, segment) };
+      notifier.showNotice({ kind: 'info', message: 'Segment removed', action });
+    },
+  };
+}
+
+export type ComboDraftEditor = ReturnType<typeof useComboDraft>;

@@ -1,0 +1,3 @@
+export function FirmwareProgressCard() {
+  return null;
+}

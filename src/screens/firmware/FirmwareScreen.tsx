@@ -1,0 +1,5 @@
+import { Screen } from '../../components/layout/Screen';
+
+export function FirmwareScreen() {
+  return <Screen title="Firmware">{null}</Screen>;
+}

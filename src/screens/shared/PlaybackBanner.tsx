@@ -1,0 +1,63 @@
+import { LinkButton } from '../../components/controls/LinkButton';
+import { Banner } from '../../components/feedback/Banner';
+import type { PauseReason } from '../../domain/combos/playback';
+import { useIsConnected } from '../../hooks/selectors';
+import { useServices } from '../../hooks/useServices';
+import { useStoreValue } from '../../hooks/useStoreValue';
+
+const PAUSE_TITLES: Record<PauseReason, string> = {
+  background: 'Combo paused; app must stay open',
+  disconnected: 'Combo paused; the connection was lost',
+  interrupted: 'Combo paused',
+};
+
+/** The state and the controls of a phone-timed combo. */
+export function PlaybackBanner() {
+  const { comboPlayer, lighting, reportError } = useServices();
+  const playback = useStoreValue('playback');
+  const isConnected = useIsConnected();
+  if (!playback) return null;
+
+  const stopButton = <LinkButton icon="stop" label="Stop" onPress={comboPlayer.stopPlayback} />;
+  switch (playback.status) {
+    case 'playing':
+      return (
+        <Banner
+          tone="info"
+          icon="phone-portrait-outline"
+          title="Playing from this phone"
+          message="Keep Prowlight open."
+        >
+          {stopButton}
+        </Banner>
+      );
+    case 'paused':
+      return (
+        <Banner tone="warning" icon="pause-circle" title={PAUSE_TITLES[playback.reason]}>
+          <LinkButton
+            icon="play"
+            label="Resume"
+            disabled={!isConnected}
+            onPress={() => comboPlayer.resumePlayback().catch(reportError)}
+          />
+          {stopButton}
+        </Banner>
+      );
+    case 'stopped':
+      return (
+        <Banner
+          tone="info"
+          icon="stop-circle"
+          title="Combo stopped"
+          message="The lights hold its last step."
+        >
+          <LinkButton
+            icon="play"
+            label="Play again"
+            disabled={!isConnected}
+            onPress={() => lighting.applyItem(playback.combo).catch(reportError)}
+          />
+        </Banner>
+      );
+  }
+}
