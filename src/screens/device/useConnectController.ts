@@ -1,0 +1,12 @@
+import type { ControllerIdentity } from '../../domain/controller/controller';
+import { useServices } from '../../hooks/useServices';
+
+/** Screens show the `connection` store's error, so only a failure that it lacks becomes a toast. */
+export function useConnectController() {
+  const { connection, stores, reportError } = useServices();
+  return (target: ControllerIdentity) => {
+    connection.connectController(target).catch((error: unknown) => {
+      if (stores.connection.getState().state !== 'error') reportError(error);
+    });
+  };
+}
