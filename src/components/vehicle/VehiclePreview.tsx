@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { DRAWING_HEIGHT, DRAWING_WIDTH } from '../../data/vehicles/drawings/drawing';
@@ -6,8 +5,9 @@ import type { ResolvedSegment } from '../../domain/combos/timeline';
 import { createScene } from '../../domain/patterns/scene';
 import type { VehicleProfile } from '../../domain/vehicle/vehicleProfile';
 import { FIXED_COLORS, RADII, SPACING } from '../../theme/tokens';
+import { Icon } from '../text/Icon';
 import { VehicleCanvas } from './canvas/VehicleCanvas';
-import { getPreviewSegments } from './previewSegments';
+import { applyPerceivedBrightness } from './perceivedBrightness';
 import type { PreviewClock } from './usePreviewClock';
 
 const ASPECT_RATIO = DRAWING_WIDTH / DRAWING_HEIGHT;
@@ -34,7 +34,7 @@ export function VehiclePreview({
 }: VehiclePreviewProps) {
   const [width, setWidth] = useState(0);
   const { elapsedMs, isAnimated, isPlaying, setPlaying } = clock;
-  const scene = createScene(vehicle, getPreviewSegments(segments, brightness));
+  const scene = createScene(vehicle, applyPerceivedBrightness(segments, brightness));
 
   return (
     <View style={styles.container}>
@@ -63,7 +63,7 @@ export function VehiclePreview({
         >
           {!isPlaying && (
             <View style={styles.playBadge}>
-              <Ionicons name="play" size={16} color={FIXED_COLORS.onFill} aria-hidden />
+              <Icon name="play" size={16} color="onFill" />
             </View>
           )}
         </Pressable>

@@ -1,6 +1,7 @@
 import { use, useEffect, useState } from 'react';
 import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { ResolvedSegment } from '../../domain/combos/timeline';
+import { isOneShotPattern } from '../../domain/patterns/pattern';
 import { getSampleElapsedMs } from '../../domain/patterns/samplePattern';
 import { VisibilityContext } from '../layout/VisibilityContext';
 import { useIsForeground } from './useIsForeground';
@@ -15,9 +16,15 @@ export interface PreviewClock {
   setPlaying(isPlaying: boolean): void;
 }
 
-/** A single effect that starts paused shows a characteristic instant, since some start dark. */
+/** A one-shot pattern starts dark, so a clock that starts paused skips to a lit instant. */
 function getStillElapsedMs([firstSegment]: readonly ResolvedSegment[]): number {
-  return firstSegment?.durationSec === Infinity ? getSampleElapsedMs(firstSegment.light) : 0;
+  const light = firstSegment?.light;
+  return light && isOneShotPattern(light.pattern) ? getSampleElapsedMs(light) : 0;
+}
+
+function hasAnimation(segments: readonly ResolvedSegment[]): boolean {
+  const stepCount = segments.filter(({ durationSec }) => durationSec > 0).length;
+  return stepCount > 1 || segments.some(({ light }) => light.pattern !== 'static');
 }
 
 /**
@@ -34,8 +41,7 @@ export function usePreviewClock(
   const [isPlayRequested, setPlaying] = useState<boolean>();
   const elapsedMs = useSharedValue(isMotionReduced ? getStillElapsedMs(segments) : 0);
 
-  const isAnimated =
-    segments.length > 1 || segments.some(({ light }) => light.pattern !== 'static');
+  const isAnimated = hasAnimation(segments);
   const isPlaying = isAnimated && (isPlayRequested ?? !isMotionReduced);
   const isRunning = isPlaying && isVisible && isForeground;
 

@@ -3,6 +3,8 @@ import type { Zone, ZoneId } from '../../domain/vehicle/zone';
 
 interface Layout {
   label: string;
+  /** The vehicles that the generic entry stands for. */
+  description: string;
   /** Every zone of the body style, in default wiring order, with a typical LED count. */
   zones: Zone[];
 }
@@ -14,6 +16,7 @@ function createZone(id: ZoneId, ledCount: number): Zone {
 export const LAYOUTS: Record<LayoutId, Layout> = {
   sedan: {
     label: 'Sedan',
+    description: 'Any sedan, hatchback or coupé',
     zones: [
       createZone('grille', 60),
       createZone('lightBar', 72),
@@ -25,6 +28,7 @@ export const LAYOUTS: Record<LayoutId, Layout> = {
   },
   suv: {
     label: 'SUV',
+    description: 'Any SUV, crossover or van',
     zones: [
       createZone('grille', 84),
       createZone('lightBar', 78),
@@ -36,6 +40,7 @@ export const LAYOUTS: Record<LayoutId, Layout> = {
   },
   pickup: {
     label: 'Pickup',
+    description: 'Any pickup truck',
     zones: [
       createZone('grille', 108),
       createZone('roofBar', 48),
@@ -47,6 +52,7 @@ export const LAYOUTS: Record<LayoutId, Layout> = {
   },
   electric: {
     label: 'Electric',
+    description: 'Any car with a closed front',
     zones: [
       createZone('grille', 48),
       createZone('lightBar', 90),

@@ -1,5 +1,61 @@
+import { useState } from 'react';
 import { Screen } from '../../components/layout/Screen';
+import { ReorderableCard } from '../../components/lists/ReorderableCard';
+import { AppText } from '../../components/text/AppText';
+import { moveItem } from '../../domain/lists';
+import { ZONE_LABELS, type Zone } from '../../domain/vehicle/zone';
+import { useInstallation } from '../../hooks/selectors';
+import { useServices } from '../../hooks/useServices';
+import { HelpLink } from '../shared/HelpLink';
+import { InstalledZonesCard } from './InstalledZonesCard';
+import { ModelCard } from './ModelCard';
+import { VehiclePickerSheet } from './VehiclePickerSheet';
+import { WiringHeader } from './WiringHeader';
+import { ZoneRow } from './ZoneRow';
+import { ZoneSheet } from './ZoneSheet';
 
 export function VehicleScreen() {
-  return <Screen title="Vehicle">{null}</Screen>;
+  const { settings } = useServices();
+  const { controller, vehicle } = useInstallation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [openZone, setOpenZone] = useState<Zone | null>(null);
+
+  function moveZone(fromIndex: number, toIndex: number) {
+    settings.setVehicle({ ...vehicle, zones: moveItem(vehicle.zones, fromIndex, toIndex) });
+  }
+
+  return (
+    <>
+      <Screen title="Vehicle" hasOwnScroll>
+        <ReorderableCard
+          items={vehicle.zones}
+          getKey={({ id }) => id}
+          getName={({ id }) => ZONE_LABELS[id]}
+          onMove={moveZone}
+          renderRow={(zone, index) => (
+            <ZoneRow zone={zone} index={index} onPress={() => setOpenZone(zone)} />
+          )}
+          cardHeader={<WiringHeader />}
+          contentAbove={
+            <>
+              <ModelCard onChangeModel={() => setIsPickerOpen(true)} />
+              <InstalledZonesCard />
+            </>
+          }
+          contentBelow={
+            <>
+              {controller && (
+                <AppText variant="caption" color="secondaryText" isCentered>
+                  Saved for {controller.name}. Each controller has its own vehicle.
+                </AppText>
+              )}
+              <HelpLink articleId="counting-leds" label="How to count your LEDs" />
+            </>
+          }
+        />
+      </Screen>
+      {isPickerOpen && <VehiclePickerSheet onClose={() => setIsPickerOpen(false)} />}
+      {openZone && <ZoneSheet zone={openZone} onClose={() => setOpenZone(null)} />}
+    </>
+  );
 }

@@ -48,6 +48,7 @@ describe('usePreviewClock', () => {
     ['an animated effect', [createSegment('wave')], 1],
     ['a sequence of static segments', [createSegment('static', 5), createSegment('static', 5)], 1],
     ['a static effect', [createSegment('static')], 0],
+    ['simultaneous static segments', [createSegment('static', 0), createSegment('static')], 0],
     ['no segments', [], 0],
   ])('advances only if the segments are animated, for %s', async (_, segments, expectedSec) => {
     expect(await measureAdvanceSec(await renderClock({ segments }))).toBe(expectedSec);

@@ -28,9 +28,11 @@ function createLedImage(pixels: PixelBuffer): SkImage | null {
 function drawGlow(canvas: SkCanvas, mesh: SkVertices, ledImage: SkImage, range: LedRange): void {
   'worklet';
   // Maps the zone's pixels in `ledImage` onto the mesh's texture x, which runs from 0 to 1.
+  // A reversed strip is mounted from the other end, so its first LED is at x = 1.
+  const { offset, count, reversed } = range;
   const matrix = Skia.Matrix();
-  matrix.scale(1 / range.count, 1);
-  matrix.translate(-range.offset, 0);
+  matrix.scale((reversed ? -1 : 1) / count, 1);
+  matrix.translate(-(reversed ? offset + count : offset), 0);
   const { Clamp } = TileMode;
   const shader = ledImage.makeShaderOptions(
     Clamp,
