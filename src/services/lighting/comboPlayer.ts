@@ -4,43 +4,59 @@ import {
   type PauseReason,
   type Playback,
 } from '../../domain/combos/playback';
+import type { Controller } from '../../domain/controller/controller';
 import { hasErrorCode, throwIfRejected } from '../../domain/errors/appError';
-import { getApplyRejectionReason, getInstallation } from '../../domain/library/eligibility';
+import {
+  getApplyRejectionReason,
+  getInstallation,
+  isPhoneTimed,
+} from '../../domain/library/eligibility';
 import type { ComboItem } from '../../domain/library/libraryItem';
 import { createSegmentsCommand } from '../../protocol/lightCommands';
 import type { CommandContext } from '../commandContext';
-import { startComboStepper } from './comboStepper';
+import { startComboStepper, type ComboStepper } from './comboStepper';
 import type { Previewer } from './previewer';
+
+/** A combo whose first frame awaits its ack. */
+interface PendingStart {
+  comboId: string;
+  isStopped: boolean;
+  isDiscarded: boolean;
+}
 
 export type ComboPlayer = ReturnType<typeof createComboPlayer>;
 
-/** Plays, pauses and stops a phone-timed combo, and is the source of the `playback` store. */
-export function createComboPlayer(context: CommandContext, previewer: Previewer) {
-  const { ports, stores, client, connection, reportError } = context;
-  let stopStepper: (() => void) | undefined;
-  /** The start whose first frame awaits its ack. */
-  let pendingStart: { comboId: string } | null = null;
+/** Plays combos, and is the source of the `playback` store, which holds a phone-timed one. */
+export function createComboPlayer(
+  { ports, stores, client, connection, reportError }: CommandContext,
+  previewer: Previewer,
+) {
+  const pendingStarts = new Set<PendingStart>();
+  let stepper: ComboStepper | undefined;
 
-  function setPlayback(playback: Playback | null): void {
-    stopStepper?.();
+  function setPlayback(playback: Playback | null, nextStepper?: ComboStepper): void {
+    stepper?.stopSteps();
+    stepper = nextStepper;
     stores.playback.set(playback);
   }
 
   function haltPlayback(halt: { status: 'paused'; reason: PauseReason } | { status: 'stopped' }) {
     const playback = stores.playback.getState();
     if (!playback) return;
-    const elapsedMs = getPlaybackElapsedMs(playback, performance.now());
+    const elapsedMs = stepper?.getElapsedMs() ?? getPlaybackElapsedMs(playback, performance.now());
     setPlayback({ combo: playback.combo, controllerId: playback.controllerId, elapsedMs, ...halt });
   }
 
-  function getPauseReason(): PauseReason | null {
+  function getPauseReason({ vehicle }: ComboStepper): PauseReason | null {
     if (!ports.lifecycle.isForeground()) return 'background';
     if (stores.connection.getState().state !== 'connected') return 'disconnected';
+    // The lights on the car still have the previous LED ranges. Resume sends every zone again.
+    if (stores.vehicle.getState() !== vehicle) return 'interrupted';
     return connection.canSendCommand() ? null : 'interrupted';
   }
 
-  /** Ends or pauses the playback if one of its conditions no longer holds. */
-  function checkPlayback(): void {
+  /** Ends, pauses or continues the playback after a change in one of its conditions. */
+  function updatePlayback(): void {
     const playback = stores.playback.getState();
     if (!playback) return;
     const lights = stores.lights.getState();
@@ -48,9 +64,10 @@ export function createComboPlayer(context: CommandContext, previewer: Previewer)
       lights?.controllerId === playback.controllerId &&
       lights.on &&
       lights.itemId === playback.combo.id;
-    const reason = playback.status === 'playing' ? getPauseReason() : null;
+    const reason = stepper && getPauseReason(stepper);
     if (!isShowing) setPlayback(null);
     else if (reason) haltPlayback({ status: 'paused', reason });
+    else stepper?.sendDueSteps();
   }
 
   function handleStepError(error: unknown): void {
@@ -59,33 +76,45 @@ export function createComboPlayer(context: CommandContext, previewer: Previewer)
     reportError(error);
   }
 
+  function startPlayback(combo: ComboItem, { id, vehicle }: Controller, elapsedMs: number): void {
+    const nextStepper = startComboStepper(client, {
+      combo,
+      vehicle,
+      elapsedMs,
+      // A step queued behind a new start of the same combo would merge into it.
+      isSuspended: () => stores.preview.getState() !== null || pendingStarts.size > 0,
+      onError: handleStepError,
+    });
+    const { startedAtMs } = nextStepper;
+    setPlayback({ combo, controllerId: id, status: 'playing', startedAtMs }, nextStepper);
+  }
+
   async function playCombo(combo: ComboItem, elapsedMs = 0): Promise<void> {
     const controller = connection.requireController();
     const reason = getApplyRejectionReason(combo, getInstallation(controller));
     throwIfRejected(reason, `Playback of id=${combo.id}`);
-    const start = { comboId: combo.id };
-    pendingStart = start;
-    const segments = getCurrentSegments(combo.segments, elapsedMs);
+    const needsSteps = isPhoneTimed(combo, controller);
+    const segments = needsSteps ? getCurrentSegments(combo.segments, elapsedMs) : combo.segments;
     const command = createSegmentsCommand(combo.id, segments, controller.vehicle);
-    await previewer.replacePreview(client.sendCommand(command));
-    if (pendingStart !== start) return;
-
-    const startedAtMs = performance.now() - elapsedMs;
-    setPlayback({ combo, controllerId: controller.id, status: 'playing', startedAtMs });
-    const options = { combo, elapsedMs, startedAtMs, onError: handleStepError };
-    stopStepper = startComboStepper(context, options);
-    checkPlayback();
+    const start = { comboId: combo.id, isStopped: false, isDiscarded: false };
+    pendingStarts.add(start);
+    try {
+      await previewer.replacePreview(client.sendCommand(command));
+      if (needsSteps && !start.isDiscarded) startPlayback(combo, controller, elapsedMs);
+      else setPlayback(null);
+      if (start.isStopped) haltPlayback({ status: 'stopped' });
+    } finally {
+      pendingStarts.delete(start);
+      updatePlayback();
+    }
   }
 
-  stores.lights.subscribe(checkPlayback);
-  stores.connection.subscribe(checkPlayback);
-  stores.firmwareJob.subscribe(checkPlayback);
-  ports.lifecycle.onForegroundChange(checkPlayback);
-  // The lights on the car still have the previous LED ranges. Resume sends every zone again.
-  stores.vehicle.subscribe(() => {
-    if (stores.playback.getState()?.status !== 'playing') return;
-    haltPlayback({ status: 'paused', reason: 'interrupted' });
-  });
+  stores.lights.subscribe(updatePlayback);
+  stores.connection.subscribe(updatePlayback);
+  stores.vehicle.subscribe(updatePlayback);
+  stores.preview.subscribe(updatePlayback);
+  stores.firmwareJob.subscribe(updatePlayback);
+  ports.lifecycle.onForegroundChange(updatePlayback);
   stores.playback.subscribe((playback, previousPlayback) => {
     const isPlaying = playback?.status === 'playing';
     if (isPlaying === (previousPlayback?.status === 'playing')) return;
@@ -103,13 +132,13 @@ export function createComboPlayer(context: CommandContext, previewer: Previewer)
 
     /** The lights hold the current step. */
     stopPlayback(): void {
-      pendingStart = null;
+      for (const start of pendingStarts) start.isStopped = true;
       haltPlayback({ status: 'stopped' });
     },
 
     /** Ends the playback of `comboId`, also when it is about to start. */
     discardPlayback(comboId: string): void {
-      if (pendingStart?.comboId === comboId) pendingStart = null;
+      for (const start of pendingStarts) start.isDiscarded ||= start.comboId === comboId;
       if (stores.playback.getState()?.combo.id === comboId) setPlayback(null);
     },
   };

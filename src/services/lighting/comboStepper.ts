@@ -1,56 +1,75 @@
 import { getCurrentSegments } from '../../domain/combos/playback';
 import { getNextStepMs } from '../../domain/combos/timeline';
 import type { ComboItem } from '../../domain/library/libraryItem';
+import type { VehicleProfile } from '../../domain/vehicle/vehicleProfile';
 import { createSegmentsCommand } from '../../protocol/lightCommands';
-import type { CommandContext } from '../commandContext';
+import type { ControllerClient } from '../connection/controllerClient';
 
 interface StepperOptions {
   combo: ComboItem;
+  vehicle: VehicleProfile;
   /** The position whose lights the controller already shows. */
   elapsedMs: number;
-  startedAtMs: number;
+  isSuspended: () => boolean;
   onError: (error: unknown) => void;
 }
 
-/** Sends each segment of `combo` when it starts, until the returned function is called. */
+export type ComboStepper = ReturnType<typeof startComboStepper>;
+
+/**
+ * Sends each segment of `combo` when it starts. The steps that become due during a suspension, or
+ * while an earlier step awaits its ack, are sent as one frame, so they never fill the queue.
+ */
 export function startComboStepper(
-  { stores, client }: CommandContext,
-  { combo, elapsedMs, startedAtMs, onError }: StepperOptions,
-): () => void {
+  client: ControllerClient,
+  { combo, vehicle, elapsedMs, isSuspended, onError }: StepperOptions,
+) {
+  const startedAtMs = performance.now() - elapsedMs;
+  let sentStepMs = Math.floor(elapsedMs);
+  let dueStepMs = sentStepMs;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let stepMs = elapsedMs;
-  let hasSkippedStep = false;
+  let isAwaitingAck = false;
   let isStopped = false;
 
-  function sendStep(): void {
-    const segments = getCurrentSegments(combo.segments, stepMs, hasSkippedStep ? Infinity : 0);
-    const command = createSegmentsCommand(combo.id, segments, stores.vehicle.getState());
-    hasSkippedStep = false;
-    client.sendCommand({ ...command, merge: true }).catch((error: unknown) => {
-      if (!isStopped) onError(error);
-    });
+  function sendDueSteps(): void {
+    if (isStopped || isAwaitingAck || dueStepMs === sentStepMs || isSuspended()) return;
+    const segments = getCurrentSegments(combo.segments, dueStepMs, dueStepMs - sentStepMs - 1);
+    sentStepMs = dueStepMs;
+    isAwaitingAck = true;
+    client.sendCommand({ ...createSegmentsCommand(combo.id, segments, vehicle), merge: true }).then(
+      () => {
+        isAwaitingAck = false;
+        sendDueSteps();
+      },
+      (error: unknown) => {
+        if (!isStopped) onError(error);
+      },
+    );
   }
 
   function scheduleStep(): void {
-    const nextStepMs = getNextStepMs(combo.segments, stepMs);
+    const nextStepMs = getNextStepMs(combo.segments, dueStepMs);
     // Each delay is measured from the start, so a late timer does not delay the following steps.
     const delayMs = Math.max(0, startedAtMs + nextStepMs - performance.now());
     timer = setTimeout(() => {
-      stepMs = nextStepMs;
+      dueStepMs = nextStepMs;
       scheduleStep();
-      if (stores.preview.getState()) hasSkippedStep = true;
-      else sendStep();
+      sendDueSteps();
     }, delayMs);
   }
 
-  const unsubscribe = stores.preview.subscribe((preview) => {
-    if (!preview && hasSkippedStep) sendStep();
-  });
   scheduleStep();
 
-  return () => {
-    isStopped = true;
-    clearTimeout(timer);
-    unsubscribe();
+  return {
+    vehicle,
+    startedAtMs,
+    sendDueSteps,
+    /** The position of the lights on the car, which stops short of the first unsent step. */
+    getElapsedMs: () =>
+      Math.min(performance.now() - startedAtMs, getNextStepMs(combo.segments, sentStepMs) - 1),
+    stopSteps(): void {
+      isStopped = true;
+      clearTimeout(timer);
+    },
   };
 }

@@ -1,18 +1,15 @@
-import { MIN_VISIBLE_BRIGHTNESS } from '../../domain/controller/lightState';
+import { getVisibleBrightness } from '../../domain/controller/lightState';
 import type { Overrides } from '../../domain/effects/light';
 import { throwIfRejected } from '../../domain/errors/appError';
 import { getLightToApply } from '../../domain/library/effectItem';
-import {
-  getApplyRejectionReason,
-  getInstallation,
-  isPhoneTimed,
-} from '../../domain/library/eligibility';
+import { getApplyRejectionReason, getInstallation } from '../../domain/library/eligibility';
 import type { ComboItem, EffectItem, LibraryItem } from '../../domain/library/libraryItem';
 import {
   createBrightnessCommand,
   createEffectCommand,
   createSegmentsCommand,
 } from '../../protocol/lightCommands';
+import type { StateChange } from '../../protocol/stateChange';
 import type { CommandContext } from '../commandContext';
 import type { Effects } from '../library/effects';
 import type { ComboPlayer } from './comboPlayer';
@@ -31,11 +28,20 @@ export function createLighting(
   { stores, client, connection }: CommandContext,
   { previewer, comboPlayer, effects }: Dependencies,
 ) {
-  function requireController(item: LibraryItem) {
-    const controller = connection.requireController();
-    const reason = getApplyRejectionReason(item, getInstallation(controller));
-    throwIfRejected(reason, `Apply of id=${item.id}`);
-    return controller;
+  const pendingChanges = new Set<StateChange>();
+
+  async function trackChange(change: StateChange, request: Promise<void>): Promise<void> {
+    pendingChanges.add(change);
+    await request.finally(() => pendingChanges.delete(change));
+  }
+
+  /** A drag is queued behind the pending commands, so their result decides whether it is sent. */
+  function willShowItem({ id }: EffectItem): boolean {
+    const { on, itemId } = [...pendingChanges].reduce(
+      (lights, change) => ({ ...lights, ...change }),
+      stores.lights.getState() ?? {},
+    );
+    return on === true && itemId === id;
   }
 
   function getLight({ effect }: EffectItem, overrides: Overrides) {
@@ -47,26 +53,33 @@ export function createLighting(
   }
 
   async function sendEffect(item: EffectItem, overrides: Overrides, coalesceKey?: string) {
-    const { vehicle } = requireController(item);
-    // The controller does not restart the animation of the effect that it already shows.
-    const restartsAnimation = stores.lights.getState()?.itemId !== item.id;
-    const createCommand = () => createEffectCommand(item.id, getLight(item, overrides), vehicle);
-    await previewer.replacePreview(client.sendCommand(createCommand, { coalesceKey }));
+    const controller = connection.requireController();
+    const reason = getApplyRejectionReason(item, getInstallation(controller));
+    throwIfRejected(reason, `Apply of id=${item.id}`);
+    let restartsAnimation = false;
+    function createCommand() {
+      // The controller does not restart the animation of the effect that it already shows.
+      restartsAnimation = stores.lights.getState()?.itemId !== item.id;
+      return createEffectCommand(item.id, getLight(item, overrides), controller.vehicle);
+    }
+    const request = client.sendCommand(createCommand, { coalesceKey });
+    await trackChange({ on: true, itemId: item.id }, previewer.replacePreview(request));
     if (restartsAnimation) recordApply(item);
   }
 
   async function applyCombo(item: ComboItem): Promise<void> {
-    const controller = requireController(item);
-    comboPlayer.discardPlayback(item.id);
-    if (isPhoneTimed(item, controller)) {
-      await comboPlayer.playCombo(item);
-    } else {
-      const command = createSegmentsCommand(item.id, item.segments, controller.vehicle);
-      await previewer.replacePreview(client.sendCommand(command));
-    }
+    await trackChange({ on: true, itemId: item.id }, comboPlayer.playCombo(item));
     recordApply(item);
     // A combo's frame has no output brightness, so raising it takes a command of its own.
-    if (stores.lights.getState()?.brightness === 0) await setBrightness(MIN_VISIBLE_BRIGHTNESS);
+    if (stores.lights.getState()?.brightness === 0) await raiseBrightness();
+  }
+
+  /** Keeps a brightness that a command ahead in the queue sets. */
+  async function raiseBrightness(): Promise<void> {
+    connection.requireController();
+    await client.sendCommand(() =>
+      createBrightnessCommand(getVisibleBrightness(stores.lights.getState()?.brightness ?? 0)),
+    );
   }
 
   async function applyEffect(item: EffectItem, overrides: Overrides, coalesceKey?: string) {
@@ -90,19 +103,17 @@ export function createLighting(
 
     /** Makes the lights follow a drag of `control`, if they are showing `item`. */
     async followAdjustment(item: EffectItem, overrides: Overrides, control: string): Promise<void> {
-      const preview = stores.preview.getState();
-      const lights = stores.lights.getState();
       const coalesceKey = `${item.id}/${control}`;
-      if (preview?.id === item.id) {
+      if (stores.preview.getState()?.id === item.id) {
         await previewer.adjustPreview(getLight(item, overrides), coalesceKey);
-      } else if (connection.canSendCommand() && lights?.on && lights.itemId === item.id) {
+      } else if (connection.canSendCommand() && willShowItem(item)) {
         await applyEffect(item, overrides, coalesceKey);
       }
     },
 
     async setPower(on: boolean): Promise<void> {
       connection.requireController();
-      await previewer.replacePreview(client.sendCommand({ op: 'power', on }));
+      await trackChange({ on }, previewer.replacePreview(client.sendCommand({ op: 'power', on })));
     },
 
     setBrightness,

@@ -30,6 +30,7 @@ export type Previewer = ReturnType<typeof createPreviewer>;
 /** Shows lights temporarily. The controller restores the earlier ones, even without the phone. */
 export function createPreviewer({ stores, client, connection, reportError }: CommandContext) {
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
+  let acknowledgedPreview: Preview | null = null;
 
   function clearPreview(): void {
     clearTimeout(expiryTimer);
@@ -66,6 +67,7 @@ export function createPreviewer({ stores, client, connection, reportError }: Com
     stores.preview.set(preview);
     try {
       await sendPreview(command, preview, coalesceKey);
+      acknowledgedPreview = preview;
     } catch (error) {
       if (stores.preview.getState() === preview) endPreview(preview.id);
       throw error;
@@ -80,6 +82,14 @@ export function createPreviewer({ stores, client, connection, reportError }: Com
 
   stores.connection.subscribe(({ state }) => {
     if (state !== 'connected') clearPreview();
+  });
+  // Another phone's `apply` or `power` has ended the preview. Before the preview's ack, such a
+  // change can come from an earlier command of this phone.
+  stores.lights.subscribe((lights, previousLights) => {
+    const preview = stores.preview.getState();
+    const isReplaced =
+      lights?.on !== previousLights?.on || lights?.itemId !== previousLights?.itemId;
+    if (isReplaced && preview && preview === acknowledgedPreview) endPreview(preview.id);
   });
 
   return {
