@@ -1,6 +1,7 @@
 import { patchController, type ControllerIdentity } from '../../domain/controller/controller';
 import { throwIfRejected } from '../../domain/errors/appError';
 import { upsertRecord } from '../../domain/lists';
+import { createSerialQueue } from '../../domain/serialQueue';
 import { getNameError } from '../../domain/text';
 import type { ControllerInfo } from '../../protocol/acks';
 import type { ServiceContext } from '../serviceContext';
@@ -9,12 +10,34 @@ export type ControllerRecords = ReturnType<typeof createControllerRecords>;
 
 /** Keeps the list of remembered controllers, and which of them is current. */
 export function createControllerRecords({ stores }: ServiceContext) {
+  const enqueueDeletion = createSerialQueue();
+
   function findController(controllerId: string) {
     return stores.controllers.getState().find(({ id }) => id === controllerId);
   }
 
   function selectController(controllerId: string): void {
     stores.lastController.update(() => ({ controllerId, shouldReconnect: true }));
+  }
+
+  async function deleteRecords(controllerId: string): Promise<void> {
+    if (stores.bindOffer.getState()?.id === controllerId) stores.bindOffer.set(null);
+    const currentController = stores.controller.getState();
+    if (currentController?.id === controllerId) {
+      await stores.defaultVehicle.save(() => currentController.vehicle);
+    }
+    await stores.bootConfigs.save((configs) =>
+      configs.filter((config) => config.controllerId !== controllerId),
+    );
+    await stores.lastLights.save((lights) =>
+      lights?.controllerId === controllerId ? null : lights,
+    );
+    await stores.lastController.save((last) =>
+      last.controllerId === controllerId ? { controllerId: null, shouldReconnect: false } : last,
+    );
+    await stores.controllers.save((controllers) =>
+      controllers.filter(({ id }) => id !== controllerId),
+    );
   }
 
   return {
@@ -53,23 +76,7 @@ export function createControllerRecords({ stores }: ServiceContext) {
 
     dismissBindOffer: () => stores.bindOffer.set(null),
 
-    async deleteController(controllerId: string): Promise<void> {
-      const currentController = stores.controller.getState();
-      if (currentController?.id === controllerId) {
-        await stores.defaultVehicle.save(() => currentController.vehicle);
-      }
-      await stores.bootConfigs.save((configs) =>
-        configs.filter((config) => config.controllerId !== controllerId),
-      );
-      await stores.lastLights.save((lights) =>
-        lights?.controllerId === controllerId ? null : lights,
-      );
-      await stores.lastController.save((last) =>
-        last.controllerId === controllerId ? { controllerId: null, shouldReconnect: false } : last,
-      );
-      await stores.controllers.save((controllers) =>
-        controllers.filter(({ id }) => id !== controllerId),
-      );
-    },
+    deleteController: (controllerId: string) => enqueueDeletion(() => deleteRecords(controllerId)),
+    waitForDeletions: () => enqueueDeletion(() => Promise.resolve()),
   };
 }

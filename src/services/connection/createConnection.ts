@@ -63,10 +63,8 @@ export function createConnection(
 
     async forgetController(controllerId: string): Promise<void> {
       assertNoUpdate();
-      const isInUse = [stores.controller.getState()?.id, sessions.getControllerId()].includes(
-        controllerId,
-      );
-      if (isInUse) disconnectController();
+      const activeControllerId = sessions.getControllerId() ?? stores.controller.getState()?.id;
+      if (activeControllerId === controllerId) disconnectController();
       await records.deleteController(controllerId);
     },
 

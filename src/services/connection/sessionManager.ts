@@ -89,6 +89,8 @@ export function createSessionManager(
 
   async function runHandshake(session: Session): Promise<SessionInfo> {
     const { target, trigger } = session;
+    // A Forget that is still being stored would delete what this connection records.
+    await records.waitForDeletions();
     const status = await (trigger === 'owner'
       ? bluetooth.requestAccess()
       : bluetooth.refreshStatus());
@@ -118,6 +120,16 @@ export function createSessionManager(
     if (error.code === 'unauthorized' && current) {
       stores.connection.set({ state: 'authenticating', target: current.session.target });
     }
+  });
+
+  // The owner can rename the controller during its session.
+  stores.controller.subscribe((controller) => {
+    if (!current || current.session.target.id !== controller?.id) return;
+    if (current.session.target.name === controller.name) return;
+    const target = { id: controller.id, name: controller.name };
+    current.session.target = target;
+    const { state } = stores.connection.getState();
+    if (state === 'connected') stores.connection.set({ state, target });
   });
 
   return {

@@ -172,6 +172,16 @@ describe('several controllers', () => {
     expect(harness.stores.controller.getState().name).toBe('Van');
   });
 
+  it('shows a new name on the open connection', async () => {
+    const { services, stores, controller } = await startConnectedServices();
+
+    await services.connection.renameController(controller.id, 'Van');
+
+    expect(stores.connection.getState().target.name).toBe('Van');
+  });
+});
+
+describe('forgetting a controller', () => {
   it('keeps the vehicle of a forgotten controller as the default', async () => {
     const { services, stores, controller } = await startConnectedServices();
     services.settings.setVehicle(createVehicle({ grille: 33 }));
@@ -180,5 +190,35 @@ describe('several controllers', () => {
 
     expect(stores.controllers.getState()).toEqual([]);
     expect(stores.vehicle.getState()).toEqual(createVehicle({ grille: 33 }));
+  });
+
+  it('withdraws its bind offer', async () => {
+    const { services, stores, controller } = await startServices();
+    await services.connection.connectController(controller);
+
+    await services.connection.forgetController(controller.id);
+
+    expect(stores.bindOffer.getState()).toBeNull();
+  });
+
+  it('keeps the first connection to another controller', async () => {
+    const harness = await startConnectedServices();
+    await connectController(harness, harness.controllers.coded);
+
+    await harness.services.connection.forgetController(harness.controller.id);
+
+    expect(harness.stores.connection.getState().state).toBe('authenticating');
+  });
+
+  it('remembers it again when it is connected before the deletion is stored', async () => {
+    const { services, stores, controller } = await startConnectedServices();
+
+    await Promise.all([
+      services.connection.forgetController(controller.id),
+      services.connection.connectController(controller),
+    ]);
+
+    expect(services.connection.requireController().id).toBe(controller.id);
+    expect(stores.lights.getState()).toMatchObject({ controllerId: controller.id });
   });
 });
