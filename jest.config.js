@@ -17,6 +17,8 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.tsx', '<rootDir>/test/adapters/**/*.test.ts'],
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: '<rootDir>/test/support/resolver.js',
+    // The source that Metro bundles for a phone. The package's main is built for Reanimated 2.
+    moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
     setupFiles: [
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',

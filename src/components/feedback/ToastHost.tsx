@@ -22,6 +22,7 @@ function NoticeToast({ notice, onHide }: { notice: Notice; onHide: () => void })
       style={[
         layoutStyles.row,
         styles.toast,
+        !action && styles.passive,
         { backgroundColor: colors.card, borderColor: colors[color] },
       ]}
     >
@@ -65,5 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.35)',
   },
+  passive: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: SPACING.medium },
 });

@@ -65,9 +65,22 @@ export function ColourEditor({ colours, onChange }: ColourEditorProps) {
   return (
     <View>
       <View style={styles.header}>
-        <AppText variant="label" style={styles.label}>
-          Colours
-        </AppText>
+        <AppText variant="label">Colours</AppText>
+        <View style={styles.countButtons}>
+          <IconButton
+            icon="remove-circle-outline"
+            label="Remove colour"
+            color="secondaryText"
+            disabled={colours.length === 1}
+            onPress={removeColour}
+          />
+          <IconButton
+            icon="add-circle-outline"
+            label="Add colour"
+            color="secondaryText"
+            onPress={addColour}
+          />
+        </View>
         <View role="radiogroup" aria-label="Colours" style={styles.dots}>
           {colours.map((colour, index) => (
             <ColourDot
@@ -79,15 +92,6 @@ export function ColourEditor({ colours, onChange }: ColourEditorProps) {
               onPress={() => selectIndex(index)}
             />
           ))}
-        </View>
-        <View style={styles.dots}>
-          <IconButton
-            icon="remove-circle-outline"
-            label="Remove colour"
-            disabled={colours.length === 1}
-            onPress={removeColour}
-          />
-          <IconButton icon="add-circle-outline" label="Add colour" onPress={addColour} />
         </View>
       </View>
       <ColourSliders colour={selectedColour} onChange={replaceColour} />
@@ -134,10 +138,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    marginRight: -SPACING.small,
+    marginRight: -SPACING.tiny,
   },
-  label: { flexGrow: 1 },
+  countButtons: { flexGrow: 1, flexDirection: 'row', marginLeft: SPACING.tiny },
   dots: { flexDirection: 'row' },
   swatches: { marginLeft: -SPACING.tiny },
 });

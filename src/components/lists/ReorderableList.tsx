@@ -18,9 +18,15 @@ export interface ReorderProps<T> {
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 
+interface Row<T> {
+  item: T;
+  index: number;
+  key: string;
+}
+
 interface ReorderableListProps<T> extends ReorderProps<T> {
   rowStyle: StyleProp<ViewStyle>;
-  listProps: Partial<DraggableFlatListProps<T>>;
+  listProps: Partial<DraggableFlatListProps<Row<T>>>;
 }
 
 /** The only user of the drag library. Screens use it as `ReorderableCard` or `ReorderSheet`. */
@@ -29,6 +35,13 @@ export function ReorderableList<T>(props: ReorderableListProps<T>) {
   const colors = useColors();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [dropCount, setDropCount] = useState(0);
+  // New keys after each drop reset the library's drag state and remount the rows, which avoids a
+  // flicker under the New Architecture (computerjazz/react-native-draggable-flatlist#602).
+  const rows = items.map((item, index) => ({
+    item,
+    index,
+    key: `${getKey(item)}/${index}/${dropCount}`,
+  }));
 
   function moveRow(fromIndex: number, toIndex: number) {
     onMove(fromIndex, toIndex);
@@ -45,8 +58,7 @@ export function ReorderableList<T>(props: ReorderableListProps<T>) {
     setDropCount(dropCount + 1);
   }
 
-  function renderItem({ item, drag, isActive }: RenderItemParams<T>) {
-    const index = items.indexOf(item);
+  function renderItem({ item: { item, index }, drag, isActive }: RenderItemParams<Row<T>>) {
     return (
       <View style={[rowStyle, { backgroundColor: isActive ? colors.controlFill : colors.card }]}>
         {index > 0 && <Divider />}
@@ -69,10 +81,8 @@ export function ReorderableList<T>(props: ReorderableListProps<T>) {
 
   return (
     <DraggableFlatList
-      data={[...items]}
-      // New keys after each drop remount the rows, which avoids a flicker under the New
-      // Architecture (computerjazz/react-native-draggable-flatlist#602).
-      keyExtractor={(item, index) => `${getKey(item)}/${index}/${dropCount}`}
+      data={rows}
+      keyExtractor={({ key }) => key}
       renderItem={renderItem}
       onDragEnd={({ from, to }) => dropRow(from, to)}
       keyboardShouldPersistTaps="handled"

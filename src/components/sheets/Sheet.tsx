@@ -1,7 +1,7 @@
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { useColors } from '../../theme/ThemeContext';
 import { OUTLINE_WIDTH, RADII, SPACING } from '../../theme/tokens';
@@ -65,44 +65,46 @@ export function Sheet({
   return (
     <Coverable isCovered={isCovered} style={styles.overlay}>
       <View style={layoutStyles.fill} onLayout={() => setPaneLayoutCount((count) => count + 1)}>
-        <ActionSheet
-          ref={sheetRef}
-          // A modal would cover both panes and the toasts.
-          isModal={false}
-          closeOnPressBack={false}
-          gestureEnabled={isSwipeEnabled}
-          headerAlwaysVisible
-          defaultOverlayOpacity={1}
-          overlayColor={colors.backdrop}
-          backdropProps={BACKDROP_PROPS}
-          disableElevation
-          containerStyle={containerStyle}
-          indicatorStyle={{
-            ...styles.handle,
-            backgroundColor: isSwipeEnabled ? colors.sliderTrack : colors.card,
-          }}
-          onClose={() => onClose()}
-        >
-          <View
-            role="dialog"
-            aria-label={header.title}
-            onAccessibilityEscape={slideOut}
-            style={layoutStyles.shrink}
+        <SafeAreaInsetsContext value={{ ...insets, top: insets.top + SPACING.medium }}>
+          <ActionSheet
+            ref={sheetRef}
+            // A modal would cover both panes and the toasts.
+            isModal={false}
+            closeOnPressBack={false}
+            gestureEnabled={isSwipeEnabled}
+            headerAlwaysVisible
+            defaultOverlayOpacity={1}
+            overlayColor={colors.backdrop}
+            backdropProps={BACKDROP_PROPS}
+            disableElevation
+            containerStyle={containerStyle}
+            indicatorStyle={{
+              ...styles.handle,
+              backgroundColor: isSwipeEnabled ? colors.sliderTrack : colors.card,
+            }}
+            onClose={() => onClose()}
           >
-            <SheetHeader {...header} onClose={slideOut} />
-            {hasOwnScroll ? (
-              children
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {footer ? <Footer>{footer}</Footer> : null}
-          </View>
-        </ActionSheet>
+            <View
+              role="dialog"
+              aria-label={header.title}
+              onAccessibilityEscape={slideOut}
+              style={layoutStyles.shrink}
+            >
+              <SheetHeader {...header} onClose={slideOut} />
+              {hasOwnScroll ? (
+                children
+              ) : (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              )}
+              {footer ? <Footer>{footer}</Footer> : null}
+            </View>
+          </ActionSheet>
+        </SafeAreaInsetsContext>
       </View>
     </Coverable>
   );
@@ -118,5 +120,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
   },
   handle: { width: 36, height: 4 },
-  content: { gap: SPACING.medium, padding: SPACING.screen, paddingTop: SPACING.tiny },
+  content: { gap: SPACING.medium, padding: SPACING.screen, paddingTop: SPACING.small },
 });

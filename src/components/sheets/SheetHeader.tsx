@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: SPACING.screen,
     paddingRight: 6,
-    paddingBottom: SPACING.small,
+    paddingBottom: 6,
   },
 });

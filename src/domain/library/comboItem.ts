@@ -6,7 +6,13 @@ import { findEffectItem } from './effectItem';
 import type { Catalog, ComboItem } from './libraryItem';
 
 const DARK_LIGHT = createStaticLight(BLACK);
-const MAX_TILE_COLOUR_COUNT = 4;
+
+/** The first, the middle and the last colour. More would make the tile's gradient stripy. */
+function pickTileColours(colours: readonly string[]): string[] {
+  const litColours = colours.filter((colour) => colour !== BLACK);
+  const indexes = [0, Math.floor(litColours.length / 2), litColours.length - 1];
+  return litColours.filter((_, index) => indexes.includes(index));
+}
 
 /** A segment's brightness is a percentage of the output brightness, so it defaults to 100. */
 export function getSegmentLight({ effectId, overrides }: Segment, catalog: Catalog): Light {
@@ -22,7 +28,7 @@ export function createComboItem(combo: ComboContent, catalog: Catalog): ComboIte
     durationSec: segment.durationSec,
   }));
   const colours = [...new Set(segments.flatMap(({ light }) => light.colours))];
-  const tileColours = colours.filter((colour) => colour !== BLACK).slice(0, MAX_TILE_COLOUR_COUNT);
+  const tileColours = pickTileColours(colours);
   const firstLight = segments[0]?.light ?? DARK_LIGHT;
   const minFirmwares = [...new Set(effects.map(({ minFirmware }) => minFirmware))];
   return {

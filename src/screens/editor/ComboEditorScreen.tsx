@@ -44,7 +44,7 @@ export function ComboEditorScreen({ route }: ScreenProps<'ComboEditor'>) {
   return (
     <>
       <Screen
-        title={item.name}
+        title={editor.isSaved ? 'Edit combo' : 'New combo'}
         headerActions={editor.isSaved && <FavoriteButton item={item} />}
         footer={<EditorFooter item={item} onSave={() => saveDraft().then(navigation.goBack)} />}
         hasOwnScroll
