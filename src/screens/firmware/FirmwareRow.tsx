@@ -16,7 +16,7 @@ export function FirmwareRow() {
   const badgeLabel = update && `${update.version} available`;
   return (
     <ListRow
-      icon="cloud-download-outline"
+      icon="hardware-chip-outline"
       title="Firmware"
       subtitle={subtitle}
       aria-label={['Firmware', subtitle, badgeLabel].filter(Boolean).join(', ')}
