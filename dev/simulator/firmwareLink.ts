@@ -29,6 +29,7 @@ export function onFrameReceived(
     const frame = controller.receivedFrames.at(-1);
     if (!frame || frame === lastFrame) return;
     lastFrame = frame;
-    listener(frame);
+    // A real link reports no event from inside `send`.
+    void Promise.resolve(frame).then(listener);
   });
 }

@@ -13,7 +13,7 @@ export async function commitImage({ client }: CommandContext): Promise<void> {
     await client.sendCommand({ op: 'fw_end' });
   } catch (error) {
     // Without an ack the result is unknown, and the version after the restart decides.
-    if (!hasErrorCode(error, 'link_lost', 'ack_timeout')) throw error;
+    if (!hasErrorCode(error, 'link_lost', 'ack_timeout', 'cancelled')) throw error;
   }
 }
 
