@@ -19,7 +19,7 @@ function respondWithParts(parts) {
     parts.forEach((part) => stream.enqueue(part));
     stream.close();
   }
-  fetch.mockResolvedValue(new Response(new ReadableStream({ start })));
+  fetch.mockResolvedValue({ ok: true, body: new ReadableStream({ start }) });
 }
 
 /** Sends the headers, and then no body until the request is aborted. */
@@ -27,7 +27,7 @@ function respondWithStall() {
   fetch.mockImplementation(async (_url, { signal }) => {
     const start = (stream) =>
       signal.addEventListener('abort', () => stream.error(new Error('Aborted')));
-    return new Response(new ReadableStream({ start }));
+    return { ok: true, body: new ReadableStream({ start }) };
   });
 }
 

@@ -16,12 +16,16 @@ import {
   startRadioServices,
 } from './harness';
 
+function expectInstalledImage({ controller }, sizeBytes) {
+  expect(Buffer.compare(controller.getInstalledImage(), generateImage(sizeBytes))).toBe(0);
+}
+
 it.each(Object.keys(LINK_PROFILES))('delivers each chunk once over the %s link', async (name) => {
   const harness = await startRadioServices(LINK_PROFILES[name]);
 
   await runUpdate(harness);
 
-  expect(harness.controller.getInstalledImage()).toEqual(generateImage(IMAGE_BYTES));
+  expectInstalledImage(harness, IMAGE_BYTES);
   expect(getFrames(harness.controller, 'fw_chunk')).toHaveLength(CHUNK_COUNT);
 });
 
@@ -44,7 +48,7 @@ it('resends only a lost chunk', async () => {
 
   await runUpdate(harness);
 
-  expect(harness.controller.getInstalledImage()).toEqual(generateImage(IMAGE_BYTES));
+  expectInstalledImage(harness, IMAGE_BYTES);
   expect(getFrames(harness.controller, 'fw_chunk')).toHaveLength(CHUNK_COUNT + 1);
 });
 
@@ -129,7 +133,7 @@ it('keeps the old firmware wherever the link drops, and a retry delivers identic
       expect(harness.controller.getFirmwareVersion()).toBe('2.1.0');
 
       expect(await runUpdate(harness)).toMatchObject({ state: 'done' });
-      expect(harness.controller.getInstalledImage()).toEqual(generateImage(imageSizeBytes));
+      expectInstalledImage(harness, imageSizeBytes);
     },
   );
 
