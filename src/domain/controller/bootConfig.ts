@@ -33,3 +33,28 @@ export function removeFromBootConfigs(
       : config,
   );
 }
+
+/** Returns an empty draft for a controller that has no stored configuration. */
+export function getBootConfig(configs: readonly BootConfig[], controllerId: string): BootConfig {
+  return (
+    configs.find((config) => config.controllerId === controllerId) ?? {
+      controllerId,
+      animationRef: null,
+      postBootRef: null,
+      writtenAt: null,
+      writtenFingerprint: null,
+      state: 'draft',
+    }
+  );
+}
+
+export function patchBootConfig(
+  configs: readonly BootConfig[],
+  controllerId: string,
+  patch: Partial<BootConfig>,
+): BootConfig[] {
+  return [
+    ...configs.filter((config) => config.controllerId !== controllerId),
+    { ...getBootConfig(configs, controllerId), ...patch },
+  ];
+}

@@ -3,7 +3,7 @@ import type { Scan } from '../../../domain/controller/connection';
 import { getErrorMessage } from '../../../domain/errors/appError';
 import { useServices } from '../../../hooks/useServices';
 import { HelpLink } from '../../shared/HelpLink';
-import { ProgressState } from './ProgressState';
+import { ProgressState } from '../ProgressState';
 
 /** The states of a scan that has no controller to list. */
 export function EmptyScan({ scan: { status, error } }: { scan: Scan }) {

@@ -1,10 +1,10 @@
 import { LinkButton } from '../../../components/controls/LinkButton';
 import { useServices } from '../../../hooks/useServices';
 import { useStoreValue } from '../../../hooks/useStoreValue';
+import { ConnectionProgress } from '../ConnectionProgress';
 import { BluetoothProblem } from '../problems/BluetoothProblem';
 import { ConnectionProblem } from '../problems/ConnectionProblem';
 import { EmptyScan } from './EmptyScan';
-import { ProgressState } from './ProgressState';
 import { ScanResults } from './ScanResults';
 import { useScanRecovery } from './useScanRecovery';
 
@@ -19,7 +19,7 @@ function useConnectionAttempt() {
 }
 
 export function ScanContent() {
-  const { scanner, connection } = useServices();
+  const { scanner } = useServices();
   const scan = useStoreValue('scan');
   const status = useStoreValue('bluetoothStatus');
   const attempt = useConnectionAttempt();
@@ -34,15 +34,7 @@ export function ScanContent() {
       </ConnectionProblem>
     );
   }
-  if (attempt) {
-    return (
-      <ProgressState
-        title={`Connecting to ${attempt.target.name}`}
-        message="If your phone asks to pair, accept."
-        onCancel={connection.cancelConnection}
-      />
-    );
-  }
+  if (attempt) return <ConnectionProgress target={attempt.target} />;
   if (scan.controllers.length > 0 && !scan.error) return <ScanResults scan={scan} />;
   return <EmptyScan scan={scan} />;
 }

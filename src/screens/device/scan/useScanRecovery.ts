@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useIsForeground } from '../../../components/vehicle/useIsForeground';
-import { hasErrorCode, type AppError } from '../../../domain/errors/appError';
+import type { AppError } from '../../../domain/errors/appError';
 import { useServices } from '../../../hooks/useServices';
 import { useStoreValue } from '../../../hooks/useStoreValue';
+import { isSettingError } from '../problems/isSettingError';
 
 /**
  * Scans again once the setting that caused `error` may have changed. Android reports no change of
@@ -13,9 +14,7 @@ export function useScanRecovery(error: AppError | null): void {
   const isReady = useStoreValue('bluetoothStatus') === 'ready';
   const canScan = useIsForeground() && isReady;
   const retryBlockedScan = useEffectEvent(() => {
-    if (hasErrorCode(error, 'bluetooth_off', 'permission_denied', 'location_off')) {
-      void scanner.startScan();
-    }
+    if (isSettingError(error)) void scanner.startScan();
   });
 
   useEffect(() => {

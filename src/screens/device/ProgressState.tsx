@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/controls/Button';
-import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
-import { ListRow } from '../../../components/lists/ListRow';
-import { useColors } from '../../../theme/ThemeContext';
+import { Button } from '../../components/controls/Button';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
+import { ListRow } from '../../components/lists/ListRow';
+import { useColors } from '../../theme/ThemeContext';
 
 interface ProgressStateProps {
   title: string;

@@ -1,0 +1,17 @@
+import { resolveBootSelection, type BootSelection } from '../../domain/boot/bootSelection';
+import { getBootStatus, type BootStatus } from '../../domain/boot/bootStatus';
+import { getBootConfig } from '../../domain/controller/bootConfig';
+import type { Controller } from '../../domain/controller/controller';
+import { useStoreValue } from '../../hooks/useStoreValue';
+
+export interface BootSetup {
+  controller: Controller;
+  selection: BootSelection;
+  status: BootStatus;
+}
+
+export function useBootSetup(controller: Controller): BootSetup {
+  const config = getBootConfig(useStoreValue('bootConfigs'), controller.id);
+  const selection = resolveBootSelection(config, useStoreValue('catalog'));
+  return { controller, selection, status: getBootStatus(config, selection, controller.vehicle) };
+}
