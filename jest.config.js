@@ -18,7 +18,9 @@ function createPlatformProject(platform) {
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: '<rootDir>/test/support/resolver.js',
     // The source that Metro bundles for a phone. The package's main is built for Reanimated 2.
-    moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+    },
     setupFiles: [
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',
@@ -26,6 +28,7 @@ function createPlatformProject(platform) {
     setupFilesAfterEnv: [
       '<rootDir>/test/support/setup.ts',
       '<rootDir>/test/support/setupNative.ts',
+      '<rootDir>/test/support/setupAnimations.ts',
     ],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

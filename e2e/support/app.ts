@@ -77,3 +77,14 @@ export async function dragSlider(page, name, fraction) {
   const { x, y } = await getPoint(slider, fraction);
   await dragMouse(page, await getPoint(slider), { x: x + thumbSize * (0.5 - fraction), y });
 }
+
+/** Drags the row of one reorder handle just past the row of another. */
+export async function dragRow(page, handleName, targetHandleName) {
+  const to = await getPoint(getButton(page, targetHandleName));
+  const handle = getButton(page, handleName);
+  await handle.hover();
+  await page.mouse.down();
+  await expect(handle).toHaveCSS('pointer-events', 'none');
+  await page.mouse.move(to.x, to.y + 20, { steps: 30 });
+  await page.mouse.up();
+}

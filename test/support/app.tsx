@@ -78,7 +78,6 @@ export async function closeSheet() {
   await advanceApp(SHEET_ANIMATION_MS);
 }
 
-/** Has an effect under the Android preset only. */
 export async function pressHardwareBack() {
   await runInApp(() => DeviceEventEmitter.emit('hardwareBackPress', {}));
   await advanceApp(SHEET_ANIMATION_MS);

@@ -3,6 +3,9 @@ import { configureGlobal } from 'fast-check';
 
 configureGlobal({ seed: 20_270_108 });
 
+// react-native-draggable-flatlist causes this warning whenever its rows change.
+const LIBRARY_WARNING = /^InteractionManager has been deprecated/;
+
 let consoleMessages = [];
 
 beforeEach(() => {
@@ -10,7 +13,8 @@ beforeEach(() => {
   consoleMessages = [];
   for (const level of ['warn', 'error']) {
     jest.spyOn(console, level).mockImplementation((...args) => {
-      consoleMessages.push(format(...args));
+      const message = format(...args);
+      if (!LIBRARY_WARNING.test(message)) consoleMessages.push(message);
     });
   }
 });

@@ -1,7 +1,3 @@
-import { setUpTests } from 'react-native-reanimated';
-
-setUpTests();
-
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -17,3 +13,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 195, height: 160 }),
   };
 });
+
+// iOS's BackHandler ignores every listener. With Android's, a back button test runs in both presets.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
+);

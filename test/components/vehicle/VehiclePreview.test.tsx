@@ -6,7 +6,6 @@ import { usePreviewClock } from '../../../src/components/vehicle/usePreviewClock
 import { DEFAULT_VEHICLE } from '../../../src/data/vehicles/defaultVehicle';
 import { createLight } from '../../domain/patterns/renderPixels';
 import './canvasKitRealm';
-import './uiThreadTimers';
 
 function Preview({ pattern }) {
   const segments = [{ light: createLight(pattern), zones: ['grille'], durationSec: Infinity }];

@@ -3,7 +3,6 @@ import { AccessibilityInfo, AppState } from 'react-native';
 import { VisibilityContext } from '../../../src/components/layout/VisibilityContext';
 import { usePreviewClock } from '../../../src/components/vehicle/usePreviewClock';
 import { createLight } from '../../domain/patterns/renderPixels';
-import './uiThreadTimers';
 
 const createSegment = (pattern, durationSec = Infinity) => ({
   light: createLight(pattern),

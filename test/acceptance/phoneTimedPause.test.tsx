@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+import { advanceApp, pressButton, renderConnectedApp, runInApp } from '../support/app';
+import { createPhoneTimedSegments } from '../support/factories';
+import { getFrames, saveCombo } from '../support/services';
+
+/** Plays for 6 s, which sends the start and one step, and then spends 10 s in the background. */
+async function playAndLeaveApp() {
+  const harness = await renderConnectedApp((arranged) =>
+    saveCombo(arranged, { segments: createPhoneTimedSegments() }),
+  );
+  await pressButton('Play Night');
+  await advanceApp(6_000);
+  await runInApp(() => harness.lifecycle.setForeground(false));
+  await advanceApp(10_000);
+  await runInApp(() => harness.lifecycle.setForeground(true));
+  return harness;
+}
+
+it('sends no step after the app goes to the background', async () => {
+  const { controller } = await playAndLeaveApp();
+
+  expect(getFrames(controller, 'apply')).toHaveLength(2);
+});
+
+it('shows the notice on return', async () => {
+  await playAndLeaveApp();
+
+  expect(screen.getByText('Combo paused; app must stay open')).toBeOnTheScreen();
+});
+
+it('continues from the paused position on Resume', async () => {
+  const { controller } = await playAndLeaveApp();
+
+  await pressButton('Resume');
+  await advanceApp(4_000);
+
+  expect(getFrames(controller, 'apply').map(({ merge = false }) => merge)).toEqual([
+    false,
+    true,
+    false,
+    true,
+  ]);
+});

@@ -1,0 +1,23 @@
+import { screen } from '@testing-library/react-native';
+import { openFromMenu, pressButton, pressControl } from './app';
+import { getItem } from './services';
+
+export async function openLibrary(tabName = 'Official') {
+  await openFromMenu('Library');
+  await pressControl('tab', tabName);
+}
+
+export async function openDetail(itemName, tabName) {
+  await openLibrary(tabName);
+  await pressButton(new RegExp(`^${itemName},`));
+}
+
+export function getCardNames() {
+  return screen
+    .queryAllByLabelText(/^Favorite /)
+    .map(({ props }) => props.accessibilityLabel.replace('Favorite ', ''));
+}
+
+export function addFavorites(harness, itemIds) {
+  for (const itemId of itemIds) harness.services.favorites.addFavorite(getItem(harness, itemId));
+}
