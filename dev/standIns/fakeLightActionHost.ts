@@ -1,3 +1,4 @@
+import { createEmitter, type Unsubscribe } from '../../src/domain/emitter';
 import type {
   LightAction,
   LightActionRequest,
@@ -9,6 +10,7 @@ import type { LightActionHandler, LightActionHost } from '../../src/ports/lightA
 export interface FakeLightActionHost extends LightActionHost {
   /** Every published snapshot, oldest first. */
   readonly snapshots: readonly WidgetSnapshot[];
+  onPublish(listener: () => void): Unsubscribe;
   /** Requests `action` as a voice shortcut does, unless `options` says otherwise. */
   requestAction(
     action: LightAction,
@@ -18,6 +20,7 @@ export interface FakeLightActionHost extends LightActionHost {
 
 export function createFakeLightActionHost(): FakeLightActionHost {
   const snapshots: WidgetSnapshot[] = [];
+  const publications = createEmitter();
   let resolveHandler: (handler: LightActionHandler) => void;
   const pendingHandler = new Promise<LightActionHandler>((resolve) => {
     resolveHandler = resolve;
@@ -25,9 +28,11 @@ export function createFakeLightActionHost(): FakeLightActionHost {
 
   return {
     snapshots,
+    onPublish: publications.subscribe,
     setRequestHandler: (handler) => resolveHandler(handler),
     async publishSnapshot(snapshot) {
       snapshots.push(snapshot);
+      publications.emit();
     },
     async requestAction(action, options) {
       const request: LightActionRequest = {

@@ -1,13 +1,11 @@
 import type { Controller } from '../controller/controller';
 import { AppError, throwIfRejected } from '../errors/appError';
-import type { CarSlot } from '../library/carSlot';
 import {
   getApplyRejectionReason,
   getInstallation,
   getSlotRejectionReason,
 } from '../library/eligibility';
-import { getFavoriteItems, type Favorite } from '../library/favorite';
-import type { Catalog, LibraryItem } from '../library/libraryItem';
+import type { LibraryItem } from '../library/libraryItem';
 import { formatActionId } from './actionId';
 import type { ControlActionKind, LightAction } from './lightAction';
 
@@ -17,17 +15,6 @@ export type ItemAction = Exclude<LightAction, { kind: ControlActionKind }>;
 export interface ActionItems {
   favorites: readonly LibraryItem[];
   slots: readonly (LibraryItem | undefined)[];
-}
-
-export function getActionItems(
-  favorites: readonly Favorite[],
-  carSlots: readonly CarSlot[],
-  catalog: Catalog,
-): ActionItems {
-  return {
-    favorites: getFavoriteItems(favorites, catalog),
-    slots: carSlots.map(({ ref }) => (ref ? catalog.get(ref.id) : undefined)),
-  };
 }
 
 function findItem(action: ItemAction, { favorites, slots }: ActionItems) {
