@@ -1,13 +1,22 @@
+const path = require('node:path');
 const withAppIntents = require('./plugins/withAppIntents');
 const withDensityConfigChange = require('./plugins/withDensityConfigChange');
 
 const APP_ID = 'app.prowlight';
+const LIGHT_BACKGROUND = '#f9fafb';
+const DARK_BACKGROUND = '#111827';
+
+/** The path is absolute because dev/app.config.js loads this config with dev/ as its root. */
+function getAssetPath(fileName) {
+  return path.join(__dirname, 'assets', fileName);
+}
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Prowlight',
   slug: 'prowlight',
   version: require('./package.json').version,
+  icon: getAssetPath('icon.png'),
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
@@ -19,6 +28,11 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: getAssetPath('adaptive-icon.png'),
+      monochromeImage: getAssetPath('monochrome-icon.png'),
+      backgroundColor: DARK_BACKGROUND,
+    },
     // Expo's template declares these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -33,6 +47,15 @@ module.exports = {
         modes: ['central'],
         neverForLocation: true,
         bluetoothAlwaysPermission: 'Prowlight uses Bluetooth to control your car’s lights.',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: getAssetPath('splash-icon.png'),
+        imageWidth: 180,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: getAssetPath('splash-icon.png'), backgroundColor: DARK_BACKGROUND },
       },
     ],
     // Widget buttons need iOS 17, and Xcode 27 needs the scene lifecycle.

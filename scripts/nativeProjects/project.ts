@@ -6,7 +6,15 @@ import { join, resolve } from 'node:path';
 export const TEST_TEAM_ID = 'ABCDE12345';
 
 const REPOSITORY_ROOT = resolve(__dirname, '../..');
-const COPIED_PATHS = ['package.json', 'app.config.js', 'modules', 'plugins', 'src', 'targets'];
+const COPIED_PATHS = [
+  'package.json',
+  'app.config.js',
+  'assets',
+  'modules',
+  'plugins',
+  'src',
+  'targets',
+];
 
 /** `prebuild --clean` deletes android/ and ios/, so it runs on a copy of the repository. */
 const projectRoot = mkdtempSync(join(tmpdir(), 'prowlight-prebuild-'));
