@@ -3,7 +3,7 @@ import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/text/AppText';
 import { ControlActionsCard, FavoriteActionsCard, SlotActionsCard } from './ActionCards';
 import { BindingBanner } from './BindingBanner';
-import { BluetoothBanner } from './BluetoothBanner';
+import { BluetoothState } from './BluetoothState';
 import { GuideCard } from './GuideCard';
 
 export function ShortcutsScreen() {
@@ -13,7 +13,7 @@ export function ShortcutsScreen() {
         <AppText color="secondaryText">
           Change the lights without opening the app, whenever your phone is near the car.
         </AppText>
-        <BluetoothBanner />
+        <BluetoothState />
         <BindingBanner />
       </Card>
       <GuideCard />

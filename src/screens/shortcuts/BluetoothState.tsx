@@ -4,9 +4,9 @@ import { LINK_ERROR_MESSAGES } from '../../domain/errors/linkErrors';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { useTask } from '../../hooks/useTask';
-import { HelpLink } from '../shared/HelpLink';
+import { BluetoothProblem } from '../device/problems/BluetoothProblem';
 
-export function BluetoothBanner() {
+export function BluetoothState() {
   const { bluetooth } = useServices();
   const { runTask } = useTask();
   const status = useStoreValue('bluetoothStatus');
@@ -22,15 +22,5 @@ export function BluetoothBanner() {
       </Banner>
     );
   }
-  return (
-    <Banner tone="warning" title={LINK_ERROR_MESSAGES[status]}>
-      {status !== 'bluetooth_unsupported' && (
-        <LinkButton
-          label={status === 'bluetooth_off' ? 'Turn on Bluetooth' : 'Open Settings'}
-          onPress={() => runTask(() => bluetooth.openSettings(status))}
-        />
-      )}
-      <HelpLink articleId="cannot-connect" />
-    </Banner>
-  );
+  return <BluetoothProblem status={status} />;
 }
