@@ -1,6 +1,4 @@
 const path = require('node:path');
-const withAppIntents = require('./plugins/withAppIntents');
-const withDensityConfigChange = require('./plugins/withDensityConfigChange');
 
 const APP_ID = 'app.prowlight';
 const LIGHT_BACKGROUND = '#f9fafb';
@@ -60,8 +58,8 @@ module.exports = {
     ],
     // Widget buttons need iOS 17, and Xcode 27 needs the scene lifecycle.
     ['expo-build-properties', { ios: { deploymentTarget: '17.0', enableSceneSupport: true } }],
-    withAppIntents,
-    withDensityConfigChange,
+    require.resolve('./plugins/withAppIntents'),
+    require.resolve('./plugins/withDensityConfigChange'),
     '@bacons/apple-targets',
   ],
 };

@@ -57,7 +57,7 @@ const IOS_GUIDE: PlatformGuide = {
     return `“${SIRI_CONTROL_PHRASES[action.kind]}”`;
   },
   formatFavoritesNote: (exampleName) =>
-    `Every favorite also works by name: “Set Prowlight to ${exampleName}”`,
+    `Every favorite also works by name:\n“Set Prowlight to ${exampleName}”`,
 };
 
 const ANDROID_GUIDE: PlatformGuide = {
