@@ -4,11 +4,7 @@ import { throwIfRejected } from '../../domain/errors/appError';
 import { getLightToApply } from '../../domain/library/effectItem';
 import { getApplyRejectionReason, getInstallation } from '../../domain/library/eligibility';
 import type { ComboItem, EffectItem, LibraryItem } from '../../domain/library/libraryItem';
-import {
-  createBrightnessCommand,
-  createEffectCommand,
-  createSegmentsCommand,
-} from '../../protocol/lightCommands';
+import { createBrightnessCommand, createEffectCommand } from '../../protocol/lightCommands';
 import type { StateChange } from '../../protocol/stateChange';
 import type { CommandContext } from '../commandContext';
 import type { Effects } from '../library/effects';
