@@ -7,7 +7,7 @@ import type {
 import type { WidgetSnapshot } from '../../src/domain/lightActions/widgetSnapshot';
 import type { LightActionHandler, LightActionHost } from '../../src/ports/lightActionHost';
 
-export interface FakeLightActionHost extends LightActionHost {
+interface FakeLightActionHost extends LightActionHost {
   /** Every published snapshot, oldest first. */
   readonly snapshots: readonly WidgetSnapshot[];
   onPublish(listener: () => void): Unsubscribe;
