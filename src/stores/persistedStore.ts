@@ -18,6 +18,8 @@ export interface PersistedStore<T> extends ReadableStore<T> {
   update(getNextValue: (value: T) => T): void;
   /** Writes first. Rejects, and leaves the value unchanged, when the write fails. */
   save(getNextValue: (value: T) => T): Promise<void>;
+  /** Why writes are refused, or null. Storage may then hold data that the value lacks. */
+  getWriteProtection(): AppError | null;
 }
 
 export function createPersistedStore<T>(
@@ -31,6 +33,8 @@ export function createPersistedStore<T>(
     `key=${format.key} is not loaded`,
   );
   let isUpdateQueued = false;
+  // Updates made before loading ends are repeated on the loaded value. Null once it has ended.
+  let pendingUpdates: ((value: T) => T)[] | null = [];
 
   async function writeValue(value: T): Promise<void> {
     if (writeProtection) throw writeProtection;
@@ -39,16 +43,20 @@ export function createPersistedStore<T>(
 
   return {
     ...store,
+    getWriteProtection: () => writeProtection,
 
     load: () =>
       enqueue(async () => {
         const result = await loadStoredValue(storage, format);
         writeProtection = result.status === 'protected' ? result.error : null;
-        set(result.value);
+        const updates = pendingUpdates ?? [];
+        pendingUpdates = null;
+        set(updates.reduce((value, getNextValue) => getNextValue(value), result.value));
         return result.status === 'intact' ? null : result.error;
       }),
 
     update(getNextValue) {
+      pendingUpdates?.push(getNextValue);
       set(getNextValue(store.getState()));
       if (isUpdateQueued) return;
       isUpdateQueued = true;

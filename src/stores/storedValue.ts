@@ -6,7 +6,10 @@ import type { StoredFormat } from './storedFormat';
 
 const KEY_PREFIX = 'prowlight/';
 
-const envelopeSchema = z.object({ version: z.int(), data: z.unknown().optional() });
+/** Never fails. A null `version` marks a damaged envelope, whose `data` may still be readable. */
+const envelopeSchema = z
+  .object({ version: z.int().positive().nullable().catch(null), data: z.unknown().optional() })
+  .catch({ version: null });
 
 /** After `protected`, the stored text may be the only copy of the data and must not be replaced. */
 type LoadResult<T> =
@@ -34,14 +37,14 @@ export async function loadStoredValue<T>(
     const text = await storage.getItem(KEY_PREFIX + key);
     if (text === null) return { status: 'intact', value };
 
-    const envelope = envelopeSchema.safeParse(parseJson(text)).data;
-    const parsed = format.schema.safeParse(envelope?.data);
-    value = parsed.success ? parsed.data : format.salvage(envelope?.data);
-    if (envelope && envelope.version > version) {
+    const envelope = envelopeSchema.parse(parseJson(text));
+    const parsed = format.schema.safeParse(envelope.data);
+    value = parsed.success ? parsed.data : format.salvage(envelope.data);
+    if (envelope.version !== null && envelope.version > version) {
       const message = `key=${key} has version=${envelope.version}, above the supported ${version}`;
       return { status: 'protected', value, error: new AppError('stored_version_newer', message) };
     }
-    if (parsed.success) return { status: 'intact', value };
+    if (envelope.version !== null && parsed.success) return { status: 'intact', value };
 
     const recoveryKey = `${KEY_PREFIX}recovery/${key}/${Date.now()}`;
     await storage.setItem(recoveryKey, text);
