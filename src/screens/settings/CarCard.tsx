@@ -34,7 +34,7 @@ export function CarCard() {
         <SwitchRow
           icon="tablet-landscape-outline"
           title="Enable car display"
-          subtitle="Lets the car’s widgets change the lights"
+          subtitle="Lets the car’s widgets work"
           value={isEnabled}
           onChange={(isCarDisplayEnabled) => settings.updateSettings({ isCarDisplayEnabled })}
         />
