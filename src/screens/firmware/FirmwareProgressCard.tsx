@@ -4,6 +4,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { Card } from '../../components/layout/Card';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowList } from '../../components/lists/RowList';
+import { AppText } from '../../components/text/AppText';
 import { getProgressPercent, isJobRunning } from '../../domain/firmware/firmwareJob';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
@@ -39,6 +40,9 @@ export function FirmwareProgressCard() {
         <View style={[styles.bar, { backgroundColor: colors.divider }]}>
           <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.ring }]} />
         </View>
+        <AppText variant="caption" color="secondaryText">
+          Keep Prowlight open until it finishes.
+        </AppText>
       </Card>
     );
   }

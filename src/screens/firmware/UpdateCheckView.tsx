@@ -3,11 +3,10 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
-import { AppText } from '../../components/text/AppText';
 import type { Controller } from '../../domain/controller/controller';
 import { getErrorMessage } from '../../domain/errors/appError';
 import { isUpdateFor, type FirmwareManifest } from '../../domain/firmware/manifest';
-import { HelpLink } from '../shared/HelpLink';
+import { FailureCard } from './FailureCard';
 import { ReleaseNotesCard } from './ReleaseNotesCard';
 import { UpdateOffer } from './UpdateOffer';
 import { useManifestCheck } from './useManifestCheck';
@@ -42,19 +41,12 @@ export function UpdateCheckView({ controller, onUpdate }: UpdateCheckViewProps) 
         </Card>
       )}
       {check.status === 'failed' && (
-        <Card>
-          <EmptyState
-            icon="cloud-offline-outline"
-            tone="error"
-            title="Couldn’t check for updates"
-            message={getErrorMessage(check.error)}
-          >
-            <AppText variant="caption" color="secondaryText" isCentered>
-              {installedText}
-            </AppText>
-            <HelpLink articleId="failed-update" />
-          </EmptyState>
-        </Card>
+        <FailureCard
+          icon="cloud-offline-outline"
+          title="Couldn’t check for updates"
+          cause={getErrorMessage(check.error)}
+          installedText={installedText}
+        />
       )}
       {hasUpdate && <UpdateOffer controller={controller} manifest={check.manifest} />}
       {check.status === 'checked' && !hasUpdate && (

@@ -1,9 +1,8 @@
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Card } from '../../../components/layout/Card';
-import { AppText } from '../../../components/text/AppText';
 import type { Controller } from '../../../domain/controller/controller';
 import type { FirmwareJob } from '../../../domain/firmware/firmwareJob';
-import { HelpLink } from '../../shared/HelpLink';
+import { FailureCard } from '../FailureCard';
 import { getInstalledText, getResultTitle } from './jobText';
 
 interface ResultCardProps {
@@ -14,22 +13,20 @@ interface ResultCardProps {
 export function ResultCard({ job, controller }: ResultCardProps) {
   const title = getResultTitle(job);
   const installedText = getInstalledText(job, controller);
+  if (job.error !== null) {
+    return (
+      <FailureCard icon="alert" title={title} cause={job.error} installedText={installedText} />
+    );
+  }
+  const isDone = job.state === 'done';
   return (
     <Card>
-      {job.state === 'done' && (
-        <EmptyState icon="checkmark" tone="success" title={title} message={installedText} />
-      )}
-      {job.state === 'cancelled' && (
-        <EmptyState icon="stop" tone="warning" title={title} message={installedText} />
-      )}
-      {job.error !== null && (
-        <EmptyState icon="alert" tone="error" title={title} message={job.error}>
-          <AppText variant="caption" color="secondaryText" isCentered>
-            {installedText}
-          </AppText>
-          <HelpLink articleId="failed-update" />
-        </EmptyState>
-      )}
+      <EmptyState
+        icon={isDone ? 'checkmark' : 'stop'}
+        tone={isDone ? 'success' : 'warning'}
+        title={title}
+        message={installedText}
+      />
     </Card>
   );
 }

@@ -38,7 +38,7 @@ export function RunningCard({ job }: { job: FirmwareJob }) {
         </AppText>
       </ProgressRing>
       <VersionChange previousVersion={job.previousVersion} targetVersion={job.targetVersion} />
-      <AppText variant="caption" color="secondaryText" isCentered>
+      <AppText variant="caption" color="secondaryText" isCentered style={styles.hint}>
         Keep Prowlight open, the car powered and your phone nearby.
       </AppText>
     </Card>
@@ -48,5 +48,6 @@ export function RunningCard({ job }: { job: FirmwareJob }) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.small, paddingVertical: SPACING.screen },
   spinner: { marginBottom: SPACING.small },
+  hint: { maxWidth: 260 },
   percent: { fontVariant: ['tabular-nums'] },
 });
