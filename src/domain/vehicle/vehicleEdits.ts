@@ -17,6 +17,11 @@ export function setInstalledZones(
   return { ...vehicle, zones };
 }
 
+export function replaceZone(vehicle: VehicleProfile, zone: Zone): VehicleProfile {
+  const zones = vehicle.zones.map((existing) => (existing.id === zone.id ? zone : existing));
+  return { ...vehicle, zones };
+}
+
 export function areZonesEqual(first: readonly Zone[], second: readonly Zone[]): boolean {
   const serializeZones = (zones: readonly Zone[]) =>
     zones.map(({ id, ledCount, reversed }) => [id, ledCount, reversed]).join();

@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/controls/Chip';
 import { LinkButton } from '../../components/controls/LinkButton';
 import { Card } from '../../components/layout/Card';
 import { CardHeader } from '../../components/layout/CardHeader';
-import { Icon } from '../../components/text/Icon';
 import { LAYOUTS } from '../../data/vehicles/layouts';
 import { formatCount } from '../../domain/text';
 import { getEditRejectionReason, setInstalledZones } from '../../domain/vehicle/vehicleEdits';
@@ -11,9 +9,9 @@ import { getMissingZones, getZoneIds } from '../../domain/vehicle/vehicleProfile
 import { ZONE_LABELS, formatZones, type ZoneId } from '../../domain/vehicle/zone';
 import { useInstallation } from '../../hooks/selectors';
 import { useServices } from '../../hooks/useServices';
-import { layoutStyles } from '../../theme/layoutStyles';
 import { SPACING } from '../../theme/tokens';
 import { useUndoableVehicleChange } from './useUndoableVehicleChange';
+import { ZoneCheckbox } from './ZoneCheckbox';
 
 function formatRemoval(zoneIds: readonly ZoneId[]): string {
   return `${zoneIds.length === 1 ? formatZones(zoneIds) : formatCount(zoneIds.length, 'zone')} removed`;
@@ -39,25 +37,9 @@ export function InstalledZonesCard() {
     else settings.setVehicle(editedVehicle);
   }
 
-  function renderChip(zoneId: ZoneId) {
-    const isInstalled = installedIds.includes(zoneId);
+  function toggleZone(zoneId: ZoneId) {
     const otherIds = installedIds.filter((id) => id !== zoneId);
-    return (
-      <Chip
-        key={zoneId}
-        role="checkbox"
-        label={ZONE_LABELS[zoneId]}
-        isSelected={isInstalled}
-        leading={
-          <Icon
-            name={isInstalled ? 'checkmark' : 'add'}
-            size={16}
-            color={isInstalled ? 'onFill' : 'text'}
-          />
-        }
-        onPress={() => installZones(isInstalled ? otherIds : [...otherIds, zoneId])}
-      />
-    );
+    installZones(installedIds.includes(zoneId) ? otherIds : [...otherIds, zoneId]);
   }
 
   return (
@@ -69,10 +51,21 @@ export function InstalledZonesCard() {
           <LinkButton label="Grille only" onPress={() => installZones(['grille'])} />
         )}
       </CardHeader>
-      <View style={[layoutStyles.wrappingRow, styles.chips]}>{offeredIds.map(renderChip)}</View>
+      <View style={styles.grid}>
+        {offeredIds.map((zoneId) => (
+          <ZoneCheckbox
+            key={zoneId}
+            zoneId={zoneId}
+            isInstalled={installedIds.includes(zoneId)}
+            onPress={() => toggleZone(zoneId)}
+          />
+        ))}
+      </View>
     </Card>
   );
 }
 
-// Each chip's touch target already has space above and below it.
-const styles = StyleSheet.create({ chips: { rowGap: 0, marginVertical: -SPACING.tiny } });
+const styles = StyleSheet.create({
+  // The checkboxes' touch targets extend into the card's padding.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: -SPACING.small },
+});

@@ -58,7 +58,7 @@ export function VehiclePickerSheet({ onClose }: { onClose: () => void }) {
           <EmptyState
             icon="car-outline"
             title="No models match"
-            message="A generic body style works with any car."
+            message="Choose the body style that looks most like your car."
             action={{ label: 'Show body styles', onPress: () => setQuery('Generic') }}
           />
         }

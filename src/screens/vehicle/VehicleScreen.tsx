@@ -12,7 +12,7 @@ import { ModelCard } from './ModelCard';
 import { VehiclePickerSheet } from './VehiclePickerSheet';
 import { WiringHeader } from './WiringHeader';
 import { ZoneRow } from './ZoneRow';
-import { ZoneSheet } from './ZoneSheet';
+import { ZoneSheet } from './zoneSheet/ZoneSheet';
 
 export function VehicleScreen() {
   const { settings } = useServices();
@@ -46,7 +46,7 @@ export function VehicleScreen() {
             <>
               {controller && (
                 <AppText variant="caption" color="secondaryText" isCentered>
-                  Saved for {controller.name}. Each controller has its own vehicle.
+                  Saved for the controller “{controller.name}”
                 </AppText>
               )}
               <HelpLink articleId="counting-leds" label="How to count your LEDs" />

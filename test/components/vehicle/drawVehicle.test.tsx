@@ -9,7 +9,7 @@ import { createLight } from '../../domain/patterns/renderPixels';
 import './canvasKitRealm';
 
 const UNDERGLOW_START = [97, 173];
-const GROUND = [180, 192];
+const GROUND = [180, 187];
 const GRILLE_TOP = [180, 115];
 const RED_LIGHT = createLight('static', { colours: ['#FF0000'] });
 

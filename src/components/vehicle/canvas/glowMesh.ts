@@ -30,7 +30,12 @@ const STRIP_LAYERS: GlowLayer[] = [
   { radiusX: 6, radiusY: 6, offsetY: 0, spacing: 3, alpha: 0.3 },
   { radiusX: 1.8, radiusY: 1.8, offsetY: 0, spacing: 1.2, alpha: 1 },
 ];
-const GROUND_LAYER: GlowLayer = { radiusX: 34, radiusY: 23, offsetY: 15, spacing: 6, alpha: 0.14 };
+const UNDERGLOW_LAYERS: GlowLayer[] = [
+  // A wide wash and a bright pool on the ground.
+  { radiusX: 70, radiusY: 20, offsetY: 18, spacing: 6, alpha: 0.036 },
+  { radiusX: 28, radiusY: 15, offsetY: 11, spacing: 6, alpha: 0.11 },
+  ...STRIP_LAYERS,
+];
 
 const FAN_TRIANGLE_COUNT = 8;
 const RIM_DIRECTIONS = Array.from({ length: FAN_TRIANGLE_COUNT }, (_, index) => {
@@ -70,8 +75,8 @@ export function createGlowMesh(zoneId: ZoneId, svgPath: string): SkVertices {
   const contour = Skia.ContourMeasureIter(parsePath(svgPath), false, 4).next();
   if (!contour) throw new RangeError(`The path of zoneId=${zoneId} has no length`);
   const mesh: Mesh = { positions: [], textureCoordinates: [], colors: [], indices: [] };
-  if (zoneId === 'underglow') appendLayer(mesh, contour, GROUND_LAYER);
-  for (const layer of STRIP_LAYERS) appendLayer(mesh, contour, layer);
+  const layers = zoneId === 'underglow' ? UNDERGLOW_LAYERS : STRIP_LAYERS;
+  for (const layer of layers) appendLayer(mesh, contour, layer);
   const { positions, textureCoordinates, colors, indices } = mesh;
   return Skia.MakeVertices(VertexMode.Triangles, positions, textureCoordinates, colors, indices);
 }

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { getZoneTestId } from '../../domain/controller/preview';
-import { getLedLimitReason } from '../../domain/library/eligibility';
-import { LED_COUNT_RANGE, parseInteger } from '../../domain/limits';
-import { upsertRecord } from '../../domain/lists';
-import { getEditRejectionReason } from '../../domain/vehicle/vehicleEdits';
-import type { Zone } from '../../domain/vehicle/zone';
-import { useInstallation } from '../../hooks/selectors';
-import { useServices } from '../../hooks/useServices';
-import { usePreviewControl } from '../shared/usePreviewControl';
+import { getZoneTestId } from '../../../domain/controller/preview';
+import { getLedLimitReason } from '../../../domain/library/eligibility';
+import { LED_COUNT_RANGE, parseInteger } from '../../../domain/limits';
+import { getEditRejectionReason, replaceZone } from '../../../domain/vehicle/vehicleEdits';
+import type { Zone } from '../../../domain/vehicle/zone';
+import { useInstallation } from '../../../hooks/selectors';
+import { useServices } from '../../../hooks/useServices';
+import { usePreviewControl } from '../../shared/usePreviewControl';
 
 /** The unsaved LED count and direction of one zone. A running zone test follows the count. */
 export function useZoneDraft(savedZone: Zone) {
@@ -19,10 +18,7 @@ export function useZoneDraft(savedZone: Zone) {
   function parseDraft(text: string) {
     const ledCount = parseInteger(text, LED_COUNT_RANGE);
     const zone = { id: savedZone.id, ledCount: ledCount ?? savedZone.ledCount, reversed };
-    const vehicle = {
-      ...installation.vehicle,
-      zones: upsertRecord(installation.vehicle.zones, zone),
-    };
+    const vehicle = replaceZone(installation.vehicle, zone);
     const limitReason = getLedLimitReason({ ...installation, vehicle });
     return {
       zone,

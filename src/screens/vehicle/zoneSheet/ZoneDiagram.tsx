@@ -1,8 +1,8 @@
-import { usePreviewClock } from '../../components/vehicle/usePreviewClock';
-import { VehiclePreview } from '../../components/vehicle/VehiclePreview';
-import { createStaticLight } from '../../domain/effects/light';
-import type { VehicleProfile } from '../../domain/vehicle/vehicleProfile';
-import { ZONE_LABELS, type Zone } from '../../domain/vehicle/zone';
+import { usePreviewClock } from '../../../components/vehicle/usePreviewClock';
+import { VehiclePreview } from '../../../components/vehicle/VehiclePreview';
+import { createStaticLight } from '../../../domain/effects/light';
+import type { VehicleProfile } from '../../../domain/vehicle/vehicleProfile';
+import { ZONE_LABELS, type Zone } from '../../../domain/vehicle/zone';
 
 const [GREEN, GREY, RED] = ['#00FF40', '#5A6170', '#FF1A1A'];
 /** The markers are wider than on the car, where each is one LED, so that they show at this size. */

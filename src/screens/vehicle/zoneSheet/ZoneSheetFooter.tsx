@@ -1,9 +1,9 @@
-import { Button } from '../../components/controls/Button';
-import { ButtonRow } from '../../components/controls/ButtonRow';
-import { useIsConnected } from '../../hooks/selectors';
-import { useCountdown } from '../../hooks/useCountdown';
-import { RunHint } from '../shared/RunHint';
-import type { PreviewControl } from '../shared/usePreviewControl';
+import { Button } from '../../../components/controls/Button';
+import { ButtonRow } from '../../../components/controls/ButtonRow';
+import { useIsConnected } from '../../../hooks/selectors';
+import { useCountdown } from '../../../hooks/useCountdown';
+import { RunHint } from '../../shared/RunHint';
+import type { PreviewControl } from '../../shared/usePreviewControl';
 
 interface ZoneSheetFooterProps {
   zoneTest: PreviewControl;
