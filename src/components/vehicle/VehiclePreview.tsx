@@ -4,7 +4,7 @@ import { DRAWING_HEIGHT, DRAWING_WIDTH } from '../../data/vehicles/drawings/draw
 import type { ResolvedSegment } from '../../domain/combos/timeline';
 import { createScene } from '../../domain/patterns/scene';
 import type { VehicleProfile } from '../../domain/vehicle/vehicleProfile';
-import { FIXED_COLORS, RADII, SPACING } from '../../theme/tokens';
+import { DARK_COLORS, FIXED_COLORS, OPACITY, RADII, SPACING } from '../../theme/tokens';
 import { Icon } from '../text/Icon';
 import { VehicleCanvas } from './canvas/VehicleCanvas';
 import { applyPerceivedBrightness } from './perceivedBrightness';
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     padding: SPACING.small,
   },
-  pressedOverlay: { backgroundColor: 'rgba(0, 0, 0, 0.25)' },
+  pressedOverlay: { backgroundColor: FIXED_COLORS.backdrop, opacity: OPACITY.pressed },
   playBadge: {
     width: 32,
     height: 32,
@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     // Centres the triangle optically.
     paddingLeft: 2,
     borderRadius: RADII.pill,
-    backgroundColor: 'rgba(255, 255, 255, 0.18)',
+    backgroundColor: DARK_COLORS.controlFill,
   },
 });

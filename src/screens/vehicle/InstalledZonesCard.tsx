@@ -6,7 +6,7 @@ import { LAYOUTS } from '../../data/vehicles/layouts';
 import { formatCount } from '../../domain/text';
 import { getEditRejectionReason, setInstalledZones } from '../../domain/vehicle/vehicleEdits';
 import { getMissingZones, getZoneIds } from '../../domain/vehicle/vehicleProfile';
-import { ZONE_LABELS, formatZones, type ZoneId } from '../../domain/vehicle/zone';
+import { formatZones, type ZoneId } from '../../domain/vehicle/zone';
 import { useInstallation } from '../../hooks/selectors';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
