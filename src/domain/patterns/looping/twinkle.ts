@@ -1,7 +1,7 @@
 import { setPixel, type Strip } from '../pixelBuffer';
 import { clampLevel, getNoise } from '../waveforms';
 
-const MIN_LEVEL = 0.18;
+const MIN_LEVEL = 0.28;
 
 /** Lets each LED sparkle over a dim background, at a random rate and offset of its own. */
 export function renderTwinkle(strip: Strip, phase: number): void {
