@@ -9,7 +9,7 @@ import { BootSheets, type BootSheetName } from './BootSheets';
 import { BootStatusBanner } from './BootStatusBanner';
 import { BootStepsCard } from './BootStepsCard';
 import { SlotMeter } from './SlotMeter';
-import { useBootSetup } from './useBootSetup';
+import { isUnset, useBootSetup } from './useBootSetup';
 
 /** The selection can be edited while disconnected. Only Write and Remove need the controller. */
 export function BootEditor({ controller }: { controller: Controller }) {
@@ -21,7 +21,7 @@ export function BootEditor({ controller }: { controller: Controller }) {
   return (
     <>
       <Screen title="Boot sequence" footer={<BootFooter setup={setup} onOpenSheet={setSheet} />}>
-        <BootStatusBanner status={status} />
+        {!isUnset(setup) && <BootStatusBanner status={status} />}
         <Card>
           {/* The key restarts the preview with each new selection. */}
           <BootPreview

@@ -3,12 +3,13 @@ import { formatSlotUsage, getSlotSegments } from '../../domain/boot/bootSelectio
 import type { Controller } from '../../domain/controller/controller';
 import { useAppNavigation } from '../routes';
 import { BOOT_STATUSES } from './BootStatusBanner';
-import { useBootSetup, type BootSetup } from './useBootSetup';
+import { isUnset, useBootSetup, type BootSetup } from './useBootSetup';
 
-function formatSummary({ controller, selection, status }: BootSetup): string {
+function formatSummary(setup: BootSetup): string {
+  const { controller, selection, status } = setup;
   const { animation, postBoot } = selection;
   if (!controller.capabilities.bootSequence) return 'Not supported by this firmware';
-  if (status === 'draft' && !animation) return 'Not set';
+  if (isUnset(setup)) return 'Not set';
   if (status !== 'written' || !animation) return BOOT_STATUSES[status].title;
   const slotCount = getSlotSegments(selection, controller.vehicle).length;
   const slotUsage = formatSlotUsage(slotCount, controller.capabilities.maxBootSlots);

@@ -15,3 +15,8 @@ export function useBootSetup(controller: Controller): BootSetup {
   const selection = resolveBootSelection(config, useStoreValue('catalog'));
   return { controller, selection, status: getBootStatus(config, selection, controller.vehicle) };
 }
+
+/** Whether this phone has neither chosen nor written an animation. */
+export function isUnset({ selection, status }: BootSetup): boolean {
+  return status === 'draft' && selection.animation === null;
+}

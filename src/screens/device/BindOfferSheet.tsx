@@ -16,7 +16,7 @@ export function BindOfferSheet({ controller }: { controller: ControllerIdentity 
   return (
     <ConfirmSheet
       title={`Bind ${controller.name}?`}
-      message="You’re connected. Bind this controller to use it from widgets, voice shortcuts and the car display too."
+      message="You’re connected. Bind it to use widgets, voice shortcuts and the car display too."
       confirm={{ label: 'Bind', onPress: acceptOffer }}
       cancelLabel="Not now"
       onClose={connection.dismissBindOffer}

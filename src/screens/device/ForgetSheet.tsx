@@ -16,7 +16,7 @@ export function ForgetSheet({ controller: { id, name, bound }, onClose }: Forget
   return (
     <ConfirmSheet
       title={`Forget ${name}?`}
-      message="This phone will stop connecting to it. The controller keeps its lights, boot sequence and pairing code, and you keep your favorites and combos."
+      message="Its setup is removed from this phone; your favorites and combos stay. The controller keeps its lights, boot sequence and pairing code."
       confirm={{ label: 'Forget', variant: 'danger', isBusy: isRunning, onPress: forgetController }}
       onClose={onClose}
     >

@@ -6,7 +6,8 @@ export function useConnectController() {
   const { connection, stores, reportError } = useServices();
   return (target: ControllerIdentity) => {
     connection.connectController(target).catch((error: unknown) => {
-      if (stores.connection.getState().state !== 'error') reportError(error);
+      const current = stores.connection.getState();
+      if (current.state !== 'error' || current.error !== error) reportError(error);
     });
   };
 }

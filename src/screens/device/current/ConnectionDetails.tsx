@@ -1,4 +1,5 @@
 import { Button } from '../../../components/controls/Button';
+import { LinkButton } from '../../../components/controls/LinkButton';
 import { AppText } from '../../../components/text/AppText';
 import type { Controller } from '../../../domain/controller/controller';
 import { useStoreValue } from '../../../hooks/useStoreValue';
@@ -23,7 +24,16 @@ export function ConnectionDetails({ controller }: { controller: Controller }) {
     return <ConnectionProgress target={connection.target} />;
   }
   if (connection.state === 'error' && !isSettingError(connection.error)) {
-    return <ConnectionProblem target={connection.target} error={connection.error} />;
+    return (
+      <ConnectionProblem target={connection.target} error={connection.error}>
+        {connection.target.id !== controller.id && (
+          <LinkButton
+            label={`Use ${controller.name}`}
+            onPress={() => connectController(controller)}
+          />
+        )}
+      </ConnectionProblem>
+    );
   }
   return (
     <>

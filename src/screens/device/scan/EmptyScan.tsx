@@ -8,13 +8,14 @@ import { ProgressState } from '../ProgressState';
 /** The states of a scan that has no controller to list. */
 export function EmptyScan({ scan: { status, error } }: { scan: Scan }) {
   const { scanner } = useServices();
+  const startScan = () => void scanner.startScan();
   if (status === 'idle') {
     return (
       <EmptyState
         icon="bluetooth"
         title="Find your controller"
         message="Switch the car on so that the controller has power, and stay close to it."
-        action={{ label: 'Scan for controllers', onPress: scanner.startScan }}
+        action={{ label: 'Scan for controllers', onPress: startScan }}
       />
     );
   }
@@ -35,7 +36,7 @@ export function EmptyScan({ scan: { status, error } }: { scan: Scan }) {
       message={
         error ? getErrorMessage(error) : 'Check that the controller has power and is nearby.'
       }
-      action={{ label: 'Scan again', onPress: scanner.startScan }}
+      action={{ label: 'Scan again', onPress: startScan }}
     >
       <HelpLink articleId="cannot-connect" />
     </EmptyState>

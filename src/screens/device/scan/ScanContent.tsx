@@ -30,7 +30,7 @@ export function ScanContent() {
   if (attempt?.state === 'error') {
     return (
       <ConnectionProblem target={attempt.target} error={attempt.error}>
-        <LinkButton icon="refresh" label="Scan again" onPress={scanner.startScan} />
+        <LinkButton icon="refresh" label="Scan again" onPress={() => void scanner.startScan()} />
       </ConnectionProblem>
     );
   }

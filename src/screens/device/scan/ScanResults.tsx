@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { Button } from '../../../components/controls/Button';
+import { LinkButton } from '../../../components/controls/LinkButton';
 import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { CardHeader } from '../../../components/layout/CardHeader';
 import { RowList } from '../../../components/lists/RowList';
@@ -23,12 +23,12 @@ export function ScanResults({ scan: { status, controllers } }: { scan: Scan }) {
         {controllers.map((controller) => (
           <ScanRow key={controller.id} controller={controller} />
         ))}
+        {isScanning ? (
+          <LinkButton label="Stop scanning" onPress={scanner.stopScan} />
+        ) : (
+          <LinkButton icon="refresh" label="Scan again" onPress={() => void scanner.startScan()} />
+        )}
       </RowList>
-      {isScanning ? (
-        <Button variant="secondary" label="Stop scanning" onPress={scanner.stopScan} />
-      ) : (
-        <Button variant="secondary" icon="refresh" label="Scan again" onPress={scanner.startScan} />
-      )}
     </>
   );
 }
