@@ -1,4 +1,4 @@
-export interface SignalStrength {
+interface SignalStrength {
   label: string;
   barCount: number;
 }
