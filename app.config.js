@@ -26,6 +26,8 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    // The system's cloud backup would take the owner's data and controller ids off the phone.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: getAssetPath('adaptive-icon.png'),
       monochromeImage: getAssetPath('monochrome-icon.png'),

@@ -7,6 +7,7 @@ import {
   pressControl,
   renderApp,
   renderConnectedApp,
+  restartApp,
   runInApp,
 } from '../support/app';
 import { createPhoneTimedSegments } from '../support/factories';
@@ -125,6 +126,17 @@ describe('the applied effect card', () => {
     await dragSlider('Grille brightness', 30);
 
     expect(screen.getByLabelText('Grille brightness')).toHaveAccessibilityValue({ text: '80%' });
+  });
+
+  it('offers to play a phone-timed combo again after a relaunch', async () => {
+    const harness = await renderConnectedApp((arranged) =>
+      saveCombo(arranged, { segments: createPhoneTimedSegments() }),
+    );
+    await pressButton('Play Night');
+
+    await restartApp(harness);
+
+    expect(getButton('Play again')).toBeEnabled();
   });
 
   it('sends no further step after Stop', async () => {

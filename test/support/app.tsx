@@ -62,7 +62,7 @@ export function getButton(name) {
 
 export function pressControl(role, name) {
   // A handler's promise is not awaited, since it can depend on timers that the test advances later.
- return runInApp(() => void fireEvent.press(screen.getByRole(role, { name })));
+  return runInApp(() => void fireEvent.press(screen.getByRole(role, { name })));
 }
 
 export function pressButton(name) {

@@ -2,8 +2,8 @@ import { LinkButton } from '../../components/controls/LinkButton';
 import { Banner } from '../../components/feedback/Banner';
 import type { PauseReason } from '../../domain/combos/playback';
 import { useIsConnected } from '../../hooks/selectors';
+import { usePlayback } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
-import { useStoreValue } from '../../hooks/useStoreValue';
 
 const PAUSE_TITLES: Record<PauseReason, string> = {
   background: 'Combo paused; app must stay open',
@@ -14,7 +14,7 @@ const PAUSE_TITLES: Record<PauseReason, string> = {
 /** The state and the controls of a phone-timed combo. */
 export function PlaybackBanner() {
   const { comboPlayer, lighting, reportError } = useServices();
-  const playback = useStoreValue('playback');
+  const playback = usePlayback();
   const isConnected = useIsConnected();
   if (!playback) return null;
 

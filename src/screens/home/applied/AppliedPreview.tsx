@@ -6,6 +6,7 @@ import type { ResolvedSegment } from '../../../domain/combos/timeline';
 import type { LibraryItem } from '../../../domain/library/libraryItem';
 import { RUN_TIME_SEC_RANGE } from '../../../domain/limits';
 import { getZoneIds, type VehicleProfile } from '../../../domain/vehicle/vehicleProfile';
+import { usePlayback } from '../../../hooks/usePlayback';
 import { useStoreValue } from '../../../hooks/useStoreValue';
 import type { AppliedItem } from './useAppliedItem';
 
@@ -34,7 +35,7 @@ function getShownSegments(
 export function AppliedPreview({ applied: { item, startedAtMs } }: { applied: AppliedItem }) {
   const vehicle = useStoreValue('vehicle');
   const lights = useStoreValue('lights');
-  const playback = useStoreValue('playback');
+  const playback = usePlayback();
   const litItem = lights?.on ? item : undefined;
   const segments = litItem ? getShownSegments(litItem, playback, vehicle) : [];
   const originMs =
