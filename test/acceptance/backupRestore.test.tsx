@@ -29,7 +29,7 @@ it('brings everything back after an export, a fresh install and an import', asyn
   await openBackupScreen();
   await pressButton('Import a file');
   await pressButton('Import');
-  await pressButton('Choose vehicle');
+  await pressButton('Choose now');
   await pressControl('radio', /^Front grille/);
   const restarted = await restartApp(target);
 

@@ -74,7 +74,7 @@ export const SETUP_ARTICLES = {
           'On the old phone, open Backup in Settings and tap “Export backup”. Save the file, or send it to yourself.',
           'On the new phone, save the file. Then open Backup and tap “Import a file”.',
           'Check what will be added and tap “Import”.',
-          'Tap “Choose vehicle” and pick yours. Then connect to the controller.',
+          'Tap “Choose now” and pick your vehicle. Then connect to the controller.',
         ],
         paragraphs: [
           'Where the file differs from what you have, yours stays unless you choose “Replace mine”. Importing a file twice adds nothing.',

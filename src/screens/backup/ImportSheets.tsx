@@ -83,7 +83,7 @@ export function ImportSheets({ step, onChangeStep, onChooseFile }: ImportSheetsP
           message="Your vehicles are now at the top of the vehicle picker. Choose one to use its zones and LED counts."
           cancelLabel="Later"
           confirm={{
-            label: 'Choose vehicle',
+            label: 'Choose now',
             onPress: () => onChangeStep({ name: 'vehiclePicker' }),
           }}
           onClose={closeSheet}
