@@ -53,4 +53,12 @@ export function defineIosChecks(): void {
     assertContains('ios/Prowlight/Prowlight.entitlements', entry);
     assertContains('ios/.targets/ProwlightWidgets/generated.entitlements', entry);
   });
+
+  void it('iOS declares the App Group defaults in the privacy manifest of each target', () => {
+    const declaration =
+      'UserDefaults</string><key>NSPrivacyAccessedAPITypeReasons</key><array><string>1C8F.1<';
+    assertContains('ios/Prowlight/PrivacyInfo.xcprivacy', declaration);
+    assertContains('targets/widgets/PrivacyInfo.xcprivacy', declaration);
+    assertContains(XCODE_PROJECT, '/* PrivacyInfo.xcprivacy in Resources */,');
+  });
 }
