@@ -23,8 +23,7 @@ const ATT_HEADER_BYTES = 3;
 const MAX_ATTRIBUTE_BYTES = 512;
 const TEST_COMPANY_ID = [0xff, 0xff];
 const ADVERTISING_INTERVAL_MS = 100;
-/** Two to resume encryption and one to exchange the MTU. */
-const CONNECT_ROUND_TRIPS = 3;
+const ENCRYPTION_ROUND_TRIPS = 2;
 const DISCOVERY_ROUND_TRIPS = 4;
 
 function createAdvertisement(controller: SimulatedController): ScannedDevice {
@@ -102,8 +101,14 @@ export class FakeBleManager implements BleCentral {
     this.assertPoweredOn();
     if (this.linksById.has(deviceId)) throw createBleError(BLE_ERROR_CODES.deviceAlreadyConnected);
     const link = await this.startAttempt(deviceId, options);
-    await link.waitRoundTrips(CONNECT_ROUND_TRIPS);
+    await link.waitRoundTrips(ENCRYPTION_ROUND_TRIPS);
     return { mtu: DEFAULT_MTU };
+  }
+
+  async requestMTUForDevice(deviceId: string, mtu: number) {
+    const link = this.getLink(deviceId);
+    await link.waitRoundTrips(1);
+    link.profile.mtu = Math.min(mtu, this.profile.mtu);
   }
 
   async cancelDeviceConnection(deviceId: string) {
@@ -210,7 +215,7 @@ export class FakeBleManager implements BleCentral {
     this.attemptsById.get(deviceId)?.reject(createBleError(BLE_ERROR_CODES.operationCancelled));
   }
 
-  private startAttempt(deviceId: string, { requestMTU = DEFAULT_MTU, timeout }: ConnectionOptions) {
+  private startAttempt(deviceId: string, { timeout }: ConnectionOptions) {
     this.cancelAttempt(deviceId);
     const attempt = createOperation<RadioLink>();
     this.attemptsById.set(deviceId, attempt);
@@ -222,15 +227,14 @@ export class FakeBleManager implements BleCentral {
     if (!controller) return attempt.promise;
     const connectAfterInterval = () =>
       attempt.onTimeout(ADVERTISING_INTERVAL_MS, () => {
-        if (controller.isAdvertising()) attempt.resolve(this.createLink(controller, requestMTU));
+        if (controller.isAdvertising()) attempt.resolve(this.createLink(controller));
       });
     attempt.addCleanup(onAdvertisement(controller, connectAfterInterval));
     return attempt.promise;
   }
 
-  private createLink(controller: SimulatedController, requestedMtu: number): RadioLink {
-    const mtu = Math.min(requestedMtu, this.profile.mtu);
-    const link = new RadioLink(controller, { ...this.profile, mtu });
+  private createLink(controller: SimulatedController): RadioLink {
+    const link = new RadioLink(controller, { ...this.profile, mtu: DEFAULT_MTU });
     this.linksById.set(controller.id, link);
     link.disconnection.subscribe(() => {
       this.linksById.delete(controller.id);

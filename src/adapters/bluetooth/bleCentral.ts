@@ -23,6 +23,7 @@ export interface BleCentral {
   ): Promise<void>;
   stopDeviceScan(): Promise<void>;
   connectToDevice(deviceId: string, options: ConnectionOptions): Promise<{ mtu: number }>;
+  requestMTUForDevice(deviceId: string, mtu: number): Promise<unknown>;
   cancelDeviceConnection(deviceId: string): Promise<unknown>;
   onDeviceDisconnected(deviceId: string, listener: () => void): Subscription;
   discoverAllServicesAndCharacteristicsForDevice(deviceId: string): Promise<{ mtu: number }>;

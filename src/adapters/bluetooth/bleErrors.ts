@@ -20,6 +20,7 @@ const CODE_BY_BLE_ERROR_CODE: Record<number, ErrorCode> = {
   601: 'location_off',
 };
 
+const BLE_DEVICE_CONNECTION_FAILED = 200;
 const BLE_DEVICE_DISCONNECTED = 201;
 const IOS_PEER_REMOVED_PAIRING_INFORMATION = 14;
 const ANDROID_GATT_AUTH_FAIL = 0x89;
@@ -29,8 +30,10 @@ const HCI_KEY_MISSING = 0x06;
 function isStaleBond({ errorCode, attErrorCode, iosErrorCode, androidErrorCode }: BleErrorFields) {
   // On Android the library reports the HCI reason of a disconnection as `attErrorCode`.
   const hciReason = errorCode === BLE_DEVICE_DISCONNECTED ? attErrorCode : null;
+  // Only iOS reports this `errorCode`. Its cause is a `CBError` or a `CBATTError`.
+  const connectAttCode = errorCode === BLE_DEVICE_CONNECTION_FAILED ? attErrorCode : null;
   return (
-    iosErrorCode === IOS_PEER_REMOVED_PAIRING_INFORMATION ||
+    (iosErrorCode ?? connectAttCode) === IOS_PEER_REMOVED_PAIRING_INFORMATION ||
     androidErrorCode === ANDROID_GATT_AUTH_FAIL ||
     hciReason === HCI_AUTHENTICATION_FAILURE ||
     hciReason === HCI_KEY_MISSING

@@ -73,11 +73,12 @@ export class GattConnection {
 
     this.nativeState = 'connecting';
     // The native timeout also runs while Android suspends JavaScript timers in the background.
-    const options = { requestMTU: REQUESTED_MTU, timeout: CONNECT_TIMEOUT_MS };
-    await manager.connectToDevice(deviceId, options);
+    await manager.connectToDevice(deviceId, { timeout: CONNECT_TIMEOUT_MS });
     if (this.isClosed()) return;
 
     this.nativeState = 'connected';
+    // With the `requestMTU` option, Android reports every connect failure as `OperationCancelled`.
+    await manager.requestMTUForDevice(deviceId, REQUESTED_MTU);
     // The MTU reads 23 until discovery has finished.
     const { mtu } = await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
     await this.verifyCharacteristics();

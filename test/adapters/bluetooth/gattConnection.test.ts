@@ -27,18 +27,19 @@ describe('connect', () => {
     expect(await advanceUntilSettled(link.connect(controller.id))).toEqual({ mtu: 185 });
   });
 
-  it.each(['connectToDevice', 'discoverAllServicesAndCharacteristicsForDevice'])(
-    'times out and releases the device when %s hangs',
-    async (method) => {
-      const { link, manager, controller } = createBleLinkFixture();
-      jest.spyOn(manager, method).mockReturnValue(new Promise(() => {}));
-      const cancelDeviceConnection = jest.spyOn(manager, 'cancelDeviceConnection');
+  it.each([
+    'connectToDevice',
+    'requestMTUForDevice',
+    'discoverAllServicesAndCharacteristicsForDevice',
+  ])('times out and releases the device when %s hangs', async (method) => {
+    const { link, manager, controller } = createBleLinkFixture();
+    jest.spyOn(manager, method).mockReturnValue(new Promise(() => {}));
+    const cancelDeviceConnection = jest.spyOn(manager, 'cancelDeviceConnection');
 
-      await expectErrorCode(link.connect(controller.id), 'unreachable');
+    await expectErrorCode(link.connect(controller.id), 'unreachable');
 
-      expect(cancelDeviceConnection).toHaveBeenCalledWith(controller.id);
-    },
-  );
+    expect(cancelDeviceConnection).toHaveBeenCalledWith(controller.id);
+  });
 
   it('waits at most 1000 ms for the previous connection to be released', async () => {
     const { link, manager, controllers } = await connectBleLinkFixture();
@@ -59,6 +60,15 @@ describe('connect', () => {
 
     expect(await advanceUntilSettled(link.connect(controller.id))).toEqual({ mtu: 185 });
     expect(await firstResult).toBe('cancelled');
+  });
+
+  it('omits the requestMTU option, which hides the cause of a failure on Android', async () => {
+    const { link, manager, controller } = createBleLinkFixture();
+    const connectToDevice = jest.spyOn(manager, 'connectToDevice');
+
+    await advanceUntilSettled(link.connect(controller.id));
+
+    expect(connectToDevice.mock.lastCall[1]).not.toHaveProperty('requestMTU');
   });
 
   it('rejects with incompatible when the service is absent', async () => {
@@ -89,6 +99,8 @@ describe('connect', () => {
     ['CharacteristicNotFound', {}, 'incompatible'],
     ['UnknownError', { reason: 'java.lang.SecurityException: Need…' }, 'permission_denied'],
     ['DeviceConnectionFailed', { iosErrorCode: 14 }, 'stale_bond'],
+    ['DeviceConnectionFailed', { attErrorCode: 14 }, 'stale_bond'],
+    ['ServicesDiscoveryFailed', { attErrorCode: 14 }, 'unreachable'],
     ['DeviceDisconnected', { attErrorCode: 5 }, 'stale_bond'],
     ['DeviceDisconnected', { attErrorCode: 6 }, 'stale_bond'],
     ['DescriptorWriteFailed', { androidErrorCode: BleAndroidErrorCode.AuthFail }, 'stale_bond'],
