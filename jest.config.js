@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@shopify',
-  'reanimated-color-picker',
 ];
 
 /** Screens and adapters depend on the platform, so their tests run once under each preset. */

@@ -6,11 +6,13 @@ import { toastNotifier } from '../src/adapters/toastNotifier';
 import { wakeLock } from '../src/adapters/wakeLock';
 import { createServices } from '../src/services/createServices';
 import { SimulatorPanel } from './panel/SimulatorPanel';
+import { throttleFirmwareChunks } from './simulator/firmwareLink';
 import { createStandIns } from './standIns/createStandIns';
 
 const standIns = createStandIns();
 const services = createServices({
   ...standIns,
+  link: throttleFirmwareChunks(standIns.link),
   storage: AsyncStorage,
   notifier: toastNotifier,
   lifecycle: createAppLifecycle(),

@@ -50,3 +50,7 @@ export function formatDuration(durationSec: number): string {
 export function formatClockTime(totalSec: number): string {
   return `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`;
 }
+
+export function formatPercent(percent: number): string {
+  return `${percent}%`;
+}

@@ -50,6 +50,16 @@ describe('controls', () => {
     expect(controller.getLightAt(0).colours).toEqual(['#FF0044']);
   });
 
+  it('keeps the hue through a saturation of 0', async () => {
+    await openConnectedDetail();
+    await enterText('Hex colour', '00ff00');
+
+    await dragSlider('Saturation', 0);
+    await dragSlider('Saturation', 100);
+
+    expect(screen.getByLabelText('Hex colour')).toHaveDisplayValue('#00FF00');
+  });
+
   it('shows an error for an invalid hex colour when the field loses focus', async () => {
     await openConnectedDetail();
 

@@ -1,17 +1,17 @@
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import ColorPicker, {
-  HueSlider,
-  SaturationSlider,
-  type ColorFormatsObject,
-  type ColorPickerRef,
-} from 'reanimated-color-picker';
-import { parseHexColour } from '../../domain/effects/colour';
-import { FIXED_COLORS, MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { colord, type HsvColor } from 'colord';
+import { useState } from 'react';
+import { formatPercent } from '../../domain/text';
+import { GradientSlider } from './GradientSlider';
 
-const TRACK_HEIGHT = 16;
-const KNOB_SIZE = 26;
-const TRACK_MARGIN = (MIN_TOUCH_SIZE - TRACK_HEIGHT) / 2;
+const HUE_RANGE = { min: 0, max: 360 };
+const SATURATION_RANGE = { min: 0, max: 100 };
+const HUE_TRACK = ['#F00', '#FF0', '#0F0', '#0FF', '#00F', '#F0F', '#F00'] as const;
+/** Not pure white, which would vanish on a light card. */
+const UNSATURATED_TRACK_COLOUR = '#EEF0F3';
+
+function formatHex(hsv: HsvColor): string {
+  return colord(hsv).toHex().toUpperCase();
+}
 
 interface ColourSlidersProps {
   colour: string;
@@ -19,48 +19,35 @@ interface ColourSlidersProps {
 }
 
 export function ColourSliders({ colour, onChange }: ColourSlidersProps) {
-  const pickerRef = useRef<ColorPickerRef>(null);
-  const draggedColoursRef = useRef(new Set([colour]));
-  const [initialColour] = useState(colour);
+  // A hex colour loses the hue of white and rounds the others, so the dragged values are kept.
+  const [draggedHsv, setDraggedHsv] = useState<HsvColor | null>(null);
+  const hsv = draggedHsv && formatHex(draggedHsv) === colour ? draggedHsv : colord(colour).toHsv();
 
-  // A colour that comes back from a drag is already stale, and would pull the thumb backwards.
-  useEffect(() => {
-    if (draggedColoursRef.current.has(colour)) return;
-    draggedColoursRef.current.clear();
-    pickerRef.current?.setColor(colour);
-  }, [colour]);
-
-  function handleChange({ hex }: ColorFormatsObject) {
-    const pickedColour = parseHexColour(hex);
-    if (!pickedColour) return;
-    draggedColoursRef.current.add(pickedColour);
-    onChange(pickedColour);
+  function changeHsv(change: Partial<HsvColor>) {
+    // Black has no value to keep, and would stay black.
+    const nextHsv = { ...hsv, v: hsv.v || 100, ...change };
+    setDraggedHsv(nextHsv);
+    onChange(formatHex(nextHsv));
   }
 
   return (
-    <ColorPicker
-      ref={pickerRef}
-      value={initialColour}
-      sliderThickness={TRACK_HEIGHT}
-      thumbSize={MIN_TOUCH_SIZE}
-      thumbStyle={styles.thumb}
-      thumbInnerStyle={styles.knob}
-      thumbColor={FIXED_COLORS.onFill}
-      enableColorAnnouncements={false}
-      onChangeJS={handleChange}
-      onCompleteJS={({ hex }) => {
-        draggedColoursRef.current = new Set([hex.toUpperCase()]);
-      }}
-    >
-      <HueSlider accessibilityLabel="Hue" style={styles.track} />
-      <SaturationSlider accessibilityLabel="Saturation" style={styles.track} />
-    </ColorPicker>
+    <>
+      <GradientSlider
+        label="Hue"
+        value={hsv.h}
+        range={HUE_RANGE}
+        formatValue={(hue) => `${hue}°`}
+        trackColours={HUE_TRACK}
+        onChange={(hue) => changeHsv({ h: hue })}
+      />
+      <GradientSlider
+        label="Saturation"
+        value={hsv.s}
+        range={SATURATION_RANGE}
+        formatValue={formatPercent}
+        trackColours={[UNSATURATED_TRACK_COLOUR, formatHex({ h: hsv.h, s: 100, v: 100 })]}
+        onChange={(saturation) => changeHsv({ s: saturation })}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { marginVertical: TRACK_MARGIN, marginHorizontal: 6, borderRadius: TRACK_HEIGHT / 2 },
-  // The thumb is a full-size touch target around a smaller knob.
-  thumb: { backgroundColor: 'transparent', borderColor: 'transparent' },
-  knob: { width: KNOB_SIZE, height: KNOB_SIZE },
-});

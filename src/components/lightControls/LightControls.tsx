@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Light, Overrides } from '../../domain/effects/light';
 import { BRIGHTNESS_RANGE, RUN_TIME_SEC_RANGE, SPEED_RANGE } from '../../domain/limits';
 import { getOneShotDurationSec, hasRunTime, isOneShotPattern } from '../../domain/patterns/pattern';
+import { formatPercent } from '../../domain/text';
 import { SPACING } from '../../theme/tokens';
 import { SliderField } from '../controls/SliderField';
 import { ColourEditor } from './ColourEditor';
@@ -28,7 +29,7 @@ export function LightControls({ light, onChange }: LightControlsProps) {
           label="Brightness"
           value={light.brightness}
           range={BRIGHTNESS_RANGE}
-          formatValue={(value) => `${value}%`}
+          formatValue={formatPercent}
           onChange={(brightness) => onChange({ brightness })}
         />
         {pattern !== 'static' && (

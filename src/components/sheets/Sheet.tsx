@@ -57,10 +57,10 @@ export function Sheet({
     borderColor: colors.outline,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    // The library positions the sheet only when the sheet's own size changes. Changing it by a
-    // point after each layout of the pane keeps it on the bottom edge through a fold.
-    paddingTop: SPACING.tiny + (paneLayoutCount % 2),
   };
+  // The library positions the sheet only when the sheet's own size changes. Changing it by a
+  // point after each layout of the pane keeps it on the bottom edge through a fold.
+  const paddingTop = paneLayoutCount % 2;
 
   return (
     <Coverable isCovered={isCovered} style={styles.overlay}>
@@ -88,7 +88,7 @@ export function Sheet({
               role="dialog"
               aria-label={header.title}
               onAccessibilityEscape={slideOut}
-              style={layoutStyles.shrink}
+              style={[layoutStyles.shrink, { paddingTop }]}
             >
               <SheetHeader {...header} onClose={slideOut} />
               {hasOwnScroll ? (
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
   container: {
     maxWidth: 600,
+    paddingTop: SPACING.tiny,
     borderWidth: OUTLINE_WIDTH,
     borderBottomWidth: 0,
     borderTopLeftRadius: RADII.sheet,

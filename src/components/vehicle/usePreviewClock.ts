@@ -1,5 +1,10 @@
-import { use, useEffect, useState } from 'react';
-import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { use, useCallback, useEffect, useState } from 'react';
+import {
+  useFrameCallback,
+  useSharedValue,
+  type FrameInfo,
+  type SharedValue,
+} from 'react-native-reanimated';
 import type { ResolvedSegment } from '../../domain/combos/timeline';
 import { isOneShotPattern } from '../../domain/patterns/pattern';
 import { getSampleElapsedMs } from '../../domain/patterns/samplePattern';
@@ -45,10 +50,15 @@ export function usePreviewClock(
   const isPlaying = isAnimated && (isPlayRequested ?? !isMotionReduced);
   const isRunning = isPlaying && isVisible && isForeground;
 
-  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
-    'worklet';
-    elapsedMs.set(elapsedMs.get() + (timeSincePreviousFrame ?? 0));
-  }, false);
+  // Reanimated registers each new callback again, which drops a frame's time.
+  const advanceClock = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      elapsedMs.set(elapsedMs.get() + (timeSincePreviousFrame ?? 0));
+    },
+    [elapsedMs],
+  );
+  const frameCallback = useFrameCallback(advanceClock, false);
 
   useEffect(() => {
     if (getStartElapsedMs) elapsedMs.set(getStartElapsedMs());

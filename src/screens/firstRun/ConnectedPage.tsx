@@ -40,10 +40,17 @@ export function ConnectedPage({ header, onNext }: StepProps) {
         </>
       }
     >
-      <Card><RowList>
-        <ListRow icon="bluetooth" title={`Connected to ${controllerName}`} subtitle="Reconnects when you open the app" trailing={<Icon name="checkmark-circle" size={24} color="successText" />} />
-        <ZonesRow />
-      </RowList></Card>
+      <Card>
+        <RowList>
+          <ListRow
+            icon="bluetooth"
+            title={`Connected to ${controllerName}`}
+            subtitle="Reconnects when you open the app"
+            trailing={<Icon name="checkmark-circle" size={24} color="successText" />}
+          />
+          <ZonesRow />
+        </RowList>
+      </Card>
     </FirstRunPage>
   );
 }

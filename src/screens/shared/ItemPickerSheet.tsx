@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../components/controls/SearchField';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Swatch } from '../../components/items/Swatch';
@@ -11,7 +10,6 @@ import { formatItemSubtitle, type LibraryItem } from '../../domain/library/libra
 import { useFavoriteItems } from '../../hooks/selectors';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { SPACING } from '../../theme/tokens';
 
 interface ItemPickerSheetProps {
   title: string;
@@ -60,10 +58,8 @@ export function ItemPickerSheet({
 
   return (
     <Sheet {...sheetProps} hasOwnScroll>
-      <View style={styles.search}>
-        <SearchField label="Search effects" query={query} onChange={setQuery} />
-      </View>
       <SheetList
+        searchField={<SearchField label="Search effects" query={query} onChange={setQuery} />}
         items={items}
         getKey={({ id }) => id}
         renderRow={renderRow}
@@ -79,7 +75,3 @@ export function ItemPickerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tiny },
-});

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../components/controls/SearchField';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { RadioRow } from '../../components/lists/RadioRow';
@@ -10,7 +9,6 @@ import { matchesQuery } from '../../domain/text';
 import { areZonesEqual } from '../../domain/vehicle/vehicleEdits';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { SPACING } from '../../theme/tokens';
 import { useUndoableVehicleChange } from './useUndoableVehicleChange';
 import { listVehicleOptions, type VehicleOption } from './vehicleOptions';
 
@@ -40,10 +38,8 @@ export function VehiclePickerSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet title="Choose your vehicle" onClose={onClose} hasOwnScroll>
-      <View style={styles.search}>
-        <SearchField label="Search make or model" query={query} onChange={setQuery} />
-      </View>
       <SheetList
+        searchField={<SearchField label="Search make or model" query={query} onChange={setQuery} />}
         items={options.filter((option) => matchesQuery(getSearchText(option), query))}
         getKey={({ key }) => key}
         renderRow={(option) => (
@@ -66,7 +62,3 @@ export function VehiclePickerSheet({ onClose }: { onClose: () => void }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tiny },
-});

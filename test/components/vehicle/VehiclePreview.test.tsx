@@ -5,7 +5,7 @@ import { VehiclePreview } from '../../../src/components/vehicle/VehiclePreview';
 import { usePreviewClock } from '../../../src/components/vehicle/usePreviewClock';
 import { DEFAULT_VEHICLE } from '../../../src/data/vehicles/defaultVehicle';
 import { createLight } from '../../domain/patterns/renderPixels';
-import './canvasKitRealm';
+import '../../support/canvasKitRealm';
 
 function Preview({ pattern }) {
   const segments = [{ light: createLight(pattern), zones: ['grille'], durationSec: Infinity }];
