@@ -81,6 +81,12 @@ export const SETTINGS_SCENES = {
   },
   'settings-privacy': (page) => openSettingsRow(page, /^Privacy/),
   'settings-safety': (page) => openSettingsRow(page, 'Safety notice'),
+  'settings-render-error': async (page) => {
+    await openApp(page);
+    // Home cannot render this value.
+    await runInApp(page, ({ services }) => services.stores.loadErrors.set(null));
+    await getButton(page, 'Back to Home').waitFor();
+  },
   'backup-main': (page) => openSettingsRow(page, /^Backup/),
   'backup-review': (page) => openImport(page, { carSlots: [] }),
   'backup-conflicts': openImport,
