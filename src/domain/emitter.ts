@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Emitter<T> {
+interface Emitter<T> {
   subscribe: (listener: (event: T) => void) => Unsubscribe;
   emit: (event: T) => void;
   getListenerCount: () => number;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export type ReadableStore<T> = Omit<StoreApi<T>, 'setState'>;
 
-export interface ValueStore<T> extends ReadableStore<T> {
+interface ValueStore<T> extends ReadableStore<T> {
   /** Replaces the value. zustand's own `setState` would merge the members of a union. */
   set(value: T): void;
 }

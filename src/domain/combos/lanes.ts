@@ -1,7 +1,7 @@
 import type { ZoneId } from '../vehicle/zone';
 import { getZoneLights, type ResolvedSegment } from './timeline';
 
-export interface LaneSpan {
+interface LaneSpan {
   startSec: number;
   durationSec: number;
   colours: readonly string[];

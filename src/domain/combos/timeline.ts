@@ -9,7 +9,7 @@ export interface ResolvedSegment {
   durationSec: number;
 }
 
-export interface ZoneLight {
+interface ZoneLight {
   light: Light;
   /** The segment that last changed the zone. */
   segmentIndex: number;

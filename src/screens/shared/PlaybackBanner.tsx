@@ -4,6 +4,7 @@ import type { PauseReason } from '../../domain/combos/playback';
 import { useIsConnected } from '../../hooks/selectors';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
+import { HelpLink } from './HelpLink';
 
 const PAUSE_TITLES: Record<PauseReason, string> = {
   background: 'Combo paused; app must stay open',
@@ -41,6 +42,7 @@ export function PlaybackBanner() {
             onPress={() => comboPlayer.resumePlayback().catch(reportError)}
           />
           {stopButton}
+          <HelpLink articleId="combos" label="Help" />
         </Banner>
       );
     case 'stopped':

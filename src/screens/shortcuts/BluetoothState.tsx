@@ -5,6 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { useTask } from '../../hooks/useTask';
 import { BluetoothProblem } from '../device/problems/BluetoothProblem';
+import { HelpLink } from '../shared/HelpLink';
 
 export function BluetoothState() {
   const { bluetooth } = useServices();
@@ -19,6 +20,7 @@ export function BluetoothState() {
     return (
       <Banner tone="warning" title={LINK_ERROR_MESSAGES.permission_denied}>
         <LinkButton label="Allow Bluetooth" onPress={() => runTask(bluetooth.requestAccess)} />
+        <HelpLink articleId="cannot-connect" />
       </Banner>
     );
   }

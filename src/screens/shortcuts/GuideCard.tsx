@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
 import { Card } from '../../components/layout/Card';
 import { CardHeader } from '../../components/layout/CardHeader';
+import { NumberedSteps } from '../../components/lists/NumberedSteps';
 import { AppText } from '../../components/text/AppText';
 import { layoutStyles } from '../../theme/layoutStyles';
-import { useColors } from '../../theme/ThemeContext';
-import { RADII, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { HelpLink } from '../shared/HelpLink';
 import { GUIDE_TOPICS, PLATFORM_GUIDE, type GuideTopic } from './platformGuides';
 
 export function GuideCard() {
-  const backgroundColor = useColors().controlFill;
   const [selectedTopic, setSelectedTopic] = useState<GuideTopic>('Voice');
   const { steps, note } = PLATFORM_GUIDE.topics[selectedTopic];
   return (
@@ -37,14 +36,7 @@ export function GuideCard() {
           />
         ))}
       </View>
-      {steps.map((step, index) => (
-        <View key={step} style={styles.step}>
-          <View style={[layoutStyles.center, styles.stepNumber, { backgroundColor }]}>
-            <AppText variant="captionStrong">{index + 1}</AppText>
-          </View>
-          <AppText style={layoutStyles.fill}>{step}</AppText>
-        </View>
-      ))}
+      <NumberedSteps steps={steps} />
       <AppText variant="caption" color="secondaryText">
         {note}
       </AppText>
@@ -54,6 +46,4 @@ export function GuideCard() {
 
 const styles = StyleSheet.create({
   chips: { rowGap: 0, marginVertical: -SPACING.tiny },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.medium },
-  stepNumber: { minWidth: 22, minHeight: 22, borderRadius: RADII.pill },
 });
