@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openBackupScreen } from '../screens/backup/openBackupScreen';
+import { openBackupScreen } from '../screens/backup/harness';
 import { getLibrary, getSharedFile } from '../services/backup/harness';
 import { getButton, pressButton, pressControl, renderApp, restartApp } from '../support/app';
 import { createSegment, createVehicle } from '../support/factories';

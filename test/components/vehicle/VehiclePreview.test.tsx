@@ -4,7 +4,7 @@ import { Profiler } from 'react';
 import { VehiclePreview } from '../../../src/components/vehicle/VehiclePreview';
 import { usePreviewClock } from '../../../src/components/vehicle/usePreviewClock';
 import { DEFAULT_VEHICLE } from '../../../src/data/vehicles/defaultVehicle';
-import { createLight } from '../../domain/patterns/renderPixels';
+import { createLight } from '../../domain/patterns/harness';
 import '../../support/canvasKitRealm';
 
 function Preview({ pattern }) {

@@ -5,7 +5,7 @@ import { applyPerceivedBrightness } from '../../../src/components/vehicle/percei
 import { DEFAULT_VEHICLE } from '../../../src/data/vehicles/defaultVehicle';
 import { LAYOUTS } from '../../../src/data/vehicles/layouts';
 import { createScene } from '../../../src/domain/patterns/scene';
-import { createLight } from '../../domain/patterns/renderPixels';
+import { createLight } from '../../domain/patterns/harness';
 import '../../support/canvasKitRealm';
 
 const UNDERGLOW_START = [97, 173];

@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { VisibilityContext } from '../../../src/components/layout/VisibilityContext';
 import { usePreviewClock } from '../../../src/components/vehicle/usePreviewClock';
-import { createLight } from '../../domain/patterns/renderPixels';
+import { createLight } from '../../domain/patterns/harness';
 
 const createSegment = (pattern, durationSec = Infinity) => ({
   light: createLight(pattern),

@@ -1,5 +1,5 @@
 import { patternSchema } from '../../../src/domain/patterns/pattern';
-import { createInstants, createLight, renderPixels } from './renderPixels';
+import { createInstants, createLight, renderPixels } from './harness';
 
 const STEP_MS = 10;
 const INSTANTS_MS = createInstants(8000, STEP_MS);

@@ -5,7 +5,7 @@ import {
 } from '../../../src/domain/patterns/pattern';
 import { createPixelBuffer } from '../../../src/domain/patterns/pixelBuffer';
 import { parseLight, renderLight } from '../../../src/domain/patterns/renderLight';
-import { createInstants, createLight, renderPixels } from './renderPixels';
+import { createInstants, createLight, renderPixels } from './harness';
 
 const PATTERNS = patternSchema.options;
 const INSTANTS_MS = createInstants(4000, 230);

@@ -1,6 +1,6 @@
 import { patternSchema } from '../../../src/domain/patterns/pattern';
 import { samplePatternLevels } from '../../../src/domain/patterns/samplePattern';
-import { createLight } from './renderPixels';
+import { createLight } from './harness';
 
 const sampleWhiteLight = (pattern, fields) =>
   samplePatternLevels(createLight(pattern, { colours: ['#FFFFFF'], ...fields }), 7);

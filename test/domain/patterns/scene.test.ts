@@ -1,6 +1,6 @@
 import { createStaticLight } from '../../../src/domain/effects/light';
 import { createScene, renderScene } from '../../../src/domain/patterns/scene';
-import { getRgbValues } from './renderPixels';
+import { getRgbValues } from './harness';
 
 const [RED, BLUE, DARK] = [
   [255, 0, 0],

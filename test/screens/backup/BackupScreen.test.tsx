@@ -4,7 +4,7 @@ import BACKUP_V1 from '../../fixtures/backupV1.json';
 import { createFile, getLibrary, importFile, selectFile } from '../../services/backup/harness';
 import { getButton, pressButton, pressControl, renderApp } from '../../support/app';
 import { getItem } from '../../support/services';
-import { openBackupScreen } from './openBackupScreen';
+import { openBackupScreen } from './harness';
 
 async function openFile(content, arrange = async () => {}) {
   const harness = await renderApp(arrange);

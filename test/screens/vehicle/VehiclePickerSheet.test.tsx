@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createVehicleProfile } from '../../../src/data/vehicles/layouts';
 import { enterText, pressButton, pressControl, restartApp } from '../../support/app';
 import { createVehicle } from '../../support/factories';
-import { getVehicle, openVehicleScreen } from './openVehicleScreen';
+import { getVehicle, openVehicleScreen } from './harness';
 
 const MEASURED_VEHICLE = createVehicle({ grille: 77 });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { DEFAULT_VEHICLE } from '../../../src/data/vehicles/defaultVehicle';
 import { pressButton, pressControl } from '../../support/app';
 import { createVehicle } from '../../support/factories';
-import { getVehicle, openVehicleScreen } from './openVehicleScreen';
+import { getVehicle, openVehicleScreen } from './harness';
 
 const TWO_ZONE_VEHICLE = createVehicle({ underglow: 120, grille: 77 });
 

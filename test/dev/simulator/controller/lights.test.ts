@@ -1,5 +1,5 @@
-import { createSimulatedControllers } from '../../../dev/simulator/controllers';
-import { connectPhone, createApplyCommand, createWireLight } from '../../support/simulator';
+import { createSimulatedControllers } from '../../../../dev/simulator/controllers';
+import { connectPhone, createApplyCommand, createWireLight } from '../../../support/simulator';
 
 const [RED, GREEN, BLUE] = ['#FF0000', '#00FF00', '#0000FF'];
 const PREVIEW = createApplyCommand({ id: 'e_preview', colours: [BLUE], bri: 20, previewSec: 10 });

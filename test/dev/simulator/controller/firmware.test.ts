@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { createSimulatedController } from '../../../dev/simulator/controllers';
-import { connectPhone } from '../../support/simulator';
+import { createSimulatedController } from '../../../../dev/simulator/controllers';
+import { connectPhone } from '../../../support/simulator';
 
 const IMAGE = Uint8Array.from({ length: 2_500 }, (_, index) => index % 251);
 const BEGIN_COMMAND = {

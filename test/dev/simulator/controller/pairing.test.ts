@@ -1,5 +1,8 @@
-import { TEST_PAIRING_CODE, createSimulatedControllers } from '../../../dev/simulator/controllers';
-import { connectPhone } from '../../support/simulator';
+import {
+  TEST_PAIRING_CODE,
+  createSimulatedControllers,
+} from '../../../../dev/simulator/controllers';
+import { connectPhone } from '../../../support/simulator';
 
 const WRONG_CODE = '999999';
 

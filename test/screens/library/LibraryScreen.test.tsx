@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, getButton, pressButton, pressControl, renderApp } from '../support/app';
-import { createPhoneTimedSegments } from '../support/factories';
-import { getCardNames, openLibrary } from '../support/library';
-import { connectController, saveCombo } from '../support/services';
+import { enterText, getButton, pressButton, pressControl, renderApp } from '../../support/app';
+import { createPhoneTimedSegments } from '../../support/factories';
+import { getCardNames, openLibrary } from '../../support/library';
+import { connectController, saveCombo } from '../../support/services';
 
 it('searches across categories', async () => {
   await renderApp();

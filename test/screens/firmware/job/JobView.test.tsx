@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { advanceApp, getButton, pressButton, runInApp } from '../../support/app';
-import { connectController } from '../../support/services';
+import { advanceApp, getButton, pressButton, runInApp } from '../../../support/app';
+import { connectController } from '../../../support/services';
 import {
   expectText,
   getStepLabels,
@@ -8,7 +8,7 @@ import {
   openHalfTransfer,
   startUpdate,
   UPDATE_MS,
-} from './harness';
+} from '../harness';
 
 async function returnToHome() {
   await pressButton('Back');

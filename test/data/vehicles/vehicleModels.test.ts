@@ -1,6 +1,6 @@
-import { createVehicleProfile } from '../../src/data/vehicles/layouts';
-import { GENERIC_MODELS, VEHICLE_MODELS } from '../../src/data/vehicles/vehicleModels';
-import { layoutIdSchema, vehicleProfileSchema } from '../../src/domain/vehicle/vehicleProfile';
+import { createVehicleProfile } from '../../../src/data/vehicles/layouts';
+import { GENERIC_MODELS, VEHICLE_MODELS } from '../../../src/data/vehicles/vehicleModels';
+import { layoutIdSchema, vehicleProfileSchema } from '../../../src/domain/vehicle/vehicleProfile';
 
 describe('vehicle models', () => {
   const allModels = [...GENERIC_MODELS, ...VEHICLE_MODELS];

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getButton, pressButton, pressControl, renderApp, runInApp } from '../support/app';
-import { connectController, getItem } from '../support/services';
+import { getButton, pressButton, pressControl, renderApp, runInApp } from '../../support/app';
+import { connectController, getItem } from '../../support/services';
 
 async function openSlotsWithAurora() {
   const harness = await renderApp((arranged) =>

@@ -10,9 +10,9 @@ import {
   renderApp,
   renderConnectedApp,
   runInApp,
-} from '../support/app';
-import { getCardNames, openDetail } from '../support/library';
-import { getFrames, getItem } from '../support/services';
+} from '../../support/app';
+import { getCardNames, openDetail } from '../../support/library';
+import { getFrames, getItem } from '../../support/services';
 
 async function openConnectedDetail(itemName = 'Aurora', tabName) {
   const harness = await renderConnectedApp();

@@ -1,8 +1,8 @@
-import { LINK_PROFILES } from '../../../dev/simulator/ble/linkProfiles';
-import { RadioLink } from '../../../dev/simulator/ble/radioLink';
-import { createSimulatedController } from '../../../dev/simulator/controllers';
-import { encodeFrame } from '../../../src/protocol/framing';
-import { advanceUntilSettled } from '../../support/link';
+import { LINK_PROFILES } from '../../../../dev/simulator/ble/linkProfiles';
+import { RadioLink } from '../../../../dev/simulator/ble/radioLink';
+import { createSimulatedController } from '../../../../dev/simulator/controllers';
+import { encodeFrame } from '../../../../src/protocol/framing';
+import { advanceUntilSettled } from '../../../support/link';
 
 it.each([
   ['typical', 0, 60],

@@ -1,9 +1,9 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { HELP_ARTICLES } from '../../src/data/help/helpArticles';
-import { searchArticles } from '../../src/domain/helpArticle';
+import { HELP_ARTICLES } from '../../../src/data/help/helpArticles';
+import { searchArticles } from '../../../src/domain/helpArticle';
 
-const SOURCE_DIRECTORY = join(__dirname, '../../src');
+const SOURCE_DIRECTORY = join(__dirname, '../../../src');
 const HELP_TEXT = JSON.stringify(HELP_ARTICLES);
 
 it('quotes only labels and messages that the app has', () => {

@@ -1,5 +1,5 @@
-import { createSimulatedController } from '../../../dev/simulator/controllers';
-import { connectPhone, createApplyCommand } from '../../support/simulator';
+import { createSimulatedController } from '../../../../dev/simulator/controllers';
+import { connectPhone, createApplyCommand } from '../../../support/simulator';
 
 let controller, phone;
 

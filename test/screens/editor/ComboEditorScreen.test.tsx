@@ -11,10 +11,10 @@ import {
   renderConnectedApp,
   restartApp,
   runInApp,
-} from '../support/app';
-import { openNewCombo } from '../support/editor';
-import { createSegment, createVehicle } from '../support/factories';
-import { getFrames, saveCombo } from '../support/services';
+} from '../../support/app';
+import { openNewCombo } from '../../support/editor';
+import { createSegment, createVehicle } from '../../support/factories';
+import { getFrames, saveCombo } from '../../support/services';
 
 const BLUE_THEN_RED = [
   createSegment(),

@@ -6,10 +6,10 @@ import {
   getButton,
   pressButton,
   pressControl,
-} from '../../support/app';
-import { createVehicle } from '../../support/factories';
-import { getFrames } from '../../support/services';
-import { getVehicle, openVehicleScreen } from './openVehicleScreen';
+} from '../../../support/app';
+import { createVehicle } from '../../../support/factories';
+import { getFrames } from '../../../support/services';
+import { getVehicle, openVehicleScreen } from '../harness';
 
 async function openUnderglow(options) {
   const vehicle = createVehicle({ grille: 60, underglow: 40 });

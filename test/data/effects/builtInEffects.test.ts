@@ -1,7 +1,7 @@
-import { BUILT_IN_EFFECTS } from '../../src/data/effects/builtInEffects';
-import { COLOUR_FAMILIES, getColourFamily } from '../../src/domain/effects/colour';
-import { LIGHTS_OFF_EFFECT_ID, effectRecordSchema } from '../../src/domain/effects/effect';
-import { patternSchema } from '../../src/domain/patterns/pattern';
+import { BUILT_IN_EFFECTS } from '../../../src/data/effects/builtInEffects';
+import { COLOUR_FAMILIES, getColourFamily } from '../../../src/domain/effects/colour';
+import { LIGHTS_OFF_EFFECT_ID, effectRecordSchema } from '../../../src/domain/effects/effect';
+import { patternSchema } from '../../../src/domain/patterns/pattern';
 
 const getNames = (predicate) => BUILT_IN_EFFECTS.filter(predicate).map(({ name }) => name);
 const getFamilies = ({ colours }) => colours.map((colour) => getColourFamily([colour]));
