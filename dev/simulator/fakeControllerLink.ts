@@ -1,5 +1,9 @@
-import { createStatusError } from '../../src/adapters/bluetooth/bleState';
 import { createOperation, type Operation } from '../../src/adapters/bluetooth/operation';
+import {
+  assertCanConnect,
+  assertCanScan,
+  createStatusError,
+} from '../../src/domain/controller/bluetoothStatus';
 import { createEmitter } from '../../src/domain/emitter';
 import { AppError } from '../../src/domain/errors/appError';
 import {
@@ -82,8 +86,7 @@ export function createFakeControllerLink(
   return {
     async scan(onDiscover, signal) {
       scanOperation?.resolve();
-      const status = bluetoothAccess.getStatusSync();
-      if (status !== 'ready') throw createStatusError(status);
+      assertCanScan(bluetoothAccess.getStatusSync());
       const operation = createOperation<void>();
       scanOperation = operation;
       operation.onTimeout(SCAN_TIMEOUT_MS, operation.resolve);
@@ -100,8 +103,7 @@ export function createFakeControllerLink(
     },
     async connect(controllerId) {
       closeLink();
-      const status = bluetoothAccess.getStatusSync();
-      if (status !== 'ready' && status !== 'location_off') throw createStatusError(status);
+      assertCanConnect(bluetoothAccess.getStatusSync());
       const operation = createOperation<{ mtu: number }>();
       connectOperation = operation;
       operation.onTimeout(CONNECT_TIMEOUT_MS, () =>

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../src/domain/emitter';
+import { waitMs } from '../../src/domain/waiting';
 import type { ControllerLink } from '../../src/ports/controllerLink';
 import type { CommandFrame } from '../../src/protocol/commands';
 import type { SimulatedController } from './simulatedController';
@@ -11,9 +12,7 @@ export function throttleFirmwareChunks(link: ControllerLink): ControllerLink {
   return {
     ...link,
     async send(frame) {
-      if (frame.op === 'fw_chunk') {
-        await new Promise((resolve) => setTimeout(resolve, CHUNK_DELAY_MS));
-      }
+      if (frame.op === 'fw_chunk') await waitMs(CHUNK_DELAY_MS);
       await link.send(frame);
     },
   };

@@ -2,8 +2,8 @@ import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import { createOperation } from '../../src/adapters/bluetooth/operation';
 import { AppError } from '../../src/domain/errors/appError';
-import { KIB } from '../../src/domain/firmware/firmwareLimits';
 import type { FirmwareManifest } from '../../src/domain/firmware/manifest';
+import { KIB } from '../../src/domain/limits';
 import type { FirmwareSource } from '../../src/ports/firmwareSource';
 
 export const SAMPLE_IMAGE_BYTES = 512 * KIB;

@@ -1,3 +1,6 @@
+export const KIB = 1024;
+export const MIB = 1024 * KIB;
+
 export const MAX_NAME_LENGTH = 24;
 export const MAX_COLOUR_COUNT = 6;
 export const MAX_SEGMENT_COUNT = 24;

@@ -12,11 +12,16 @@ export function getNameError(name: string): string | null {
   return null;
 }
 
+/** `maxLength` is in Unicode code points, so no surrogate pair is split. */
+export function truncateText(text: string, maxLength: number): string {
+  return [...text].slice(0, maxLength).join('');
+}
+
 /** Appends the lowest unused number from 2, and truncates `name` to keep within the limit. */
 export function createCopyName(name: string, existingNames: readonly string[]): string {
   for (let copyNumber = 2; ; copyNumber++) {
     const suffix = ` ${copyNumber}`;
-    const prefix = [...name].slice(0, MAX_NAME_LENGTH - suffix.length).join('');
+    const prefix = truncateText(name, MAX_NAME_LENGTH - suffix.length);
     const copyName = prefix.trimEnd() + suffix;
     if (!existingNames.includes(copyName)) return copyName;
   }

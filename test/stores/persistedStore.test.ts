@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createFakeStorage } from '../../dev/standIns/fakeStorage';
+import { waitMs } from '../../src/domain/waiting';
 import { createPersistedStore } from '../../src/stores/persistedStore';
 import { defineListFormat } from '../../src/stores/storedFormat';
 import { advanceTimers, captureError } from '../support/timers';
@@ -15,7 +16,7 @@ function createNumberStore({
 } = {}) {
   const storage = createFakeStorage([[KEY, text]]);
   const setItem = jest.fn(async (key, value) => {
-    await new Promise((resolve) => setTimeout(resolve, WRITE_DURATION_MS));
+    await waitMs(WRITE_DURATION_MS);
     await storage.setItem(key, value);
   });
   const persistence = { storage: { ...storage, setItem }, reportError: jest.fn() };

@@ -1,7 +1,6 @@
-import { FakeBleManager } from '../../dev/simulator/ble/fakeBleManager';
 import { LINK_PROFILES } from '../../dev/simulator/ble/linkProfiles';
+import { createSimulatedBleLink } from '../../dev/simulator/ble/simulatedBleLink';
 import { createSimulatedControllers } from '../../dev/simulator/controllers';
-import { createBleControllerLink } from '../../src/adapters/bluetooth/bleControllerLink';
 import { advanceTimers } from './timers';
 
 /** Advances the fake timers one at a time until `promise` settles. */
@@ -35,8 +34,7 @@ export function startScan(link) {
 
 export function createBleLinkFixture(mtu = LINK_PROFILES.typical.mtu) {
   const controllers = createSimulatedControllers();
-  const manager = new FakeBleManager(controllers, { ...LINK_PROFILES.typical, mtu });
-  const link = createBleControllerLink(() => manager);
+  const { manager, link } = createSimulatedBleLink(controllers, { ...LINK_PROFILES.typical, mtu });
   return { controllers, controller: controllers.full, manager, link };
 }
 

@@ -1,6 +1,6 @@
-import type { BluetoothStatus } from '../../domain/controller/bluetoothStatus';
+import { createStatusError, type BluetoothStatus } from '../../domain/controller/bluetoothStatus';
 import type { Unsubscribe } from '../../domain/emitter';
-import { AppError } from '../../domain/errors/appError';
+import type { AppError } from '../../domain/errors/appError';
 import type { BleCentral, BleState } from './bleCentral';
 
 /** `Unknown` and `Resetting` are transient, and a definite state follows them. */
@@ -21,10 +21,6 @@ export function onRadioStatus(
     if (status) listener(status);
   }, true);
   return () => subscription.remove();
-}
-
-export function createStatusError(status: Exclude<BluetoothStatus, 'ready'>): AppError {
-  return new AppError(status, `Bluetooth is unavailable: status=${status}`);
 }
 
 /** Calls `onReady` once when the radio is on, and `onError` whenever it is definitely unusable. */

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../domain/serialQueue';
 import type { CommandFrame } from '../../protocol/commands';
 import { NEWLINE_BYTE, encodeFrame, splitIntoFragments } from '../../protocol/framing';
 
@@ -8,7 +9,7 @@ export function createFrameWriter(
   mtu: number,
   writeFragment: (fragment: Uint8Array) => Promise<void>,
 ): FrameWriter {
-  let previousWrite: Promise<unknown> = Promise.resolve();
+  const enqueueWrite = createSerialQueue();
   let hasPartialLine = false;
 
   async function writeLine(line: Uint8Array) {
@@ -21,8 +22,6 @@ export function createFrameWriter(
 
   return async (frame) => {
     const line = encodeFrame(frame);
-    const write = previousWrite.then(() => writeLine(line));
-    previousWrite = Promise.allSettled([write]);
-    return write;
+    return enqueueWrite(() => writeLine(line));
   };
 }

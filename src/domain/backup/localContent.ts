@@ -2,7 +2,7 @@ import type { Controller } from '../controller/controller';
 import type { CarSlot } from '../library/carSlot';
 import type { Favorite } from '../library/favorite';
 import { MAX_NAME_LENGTH } from '../limits';
-import { createCopyName } from '../text';
+import { createCopyName, truncateText } from '../text';
 import { areZonesEqual } from '../vehicle/vehicleEdits';
 import type { NamedVehicle, VehicleProfile } from '../vehicle/vehicleProfile';
 import type { BackupContent } from './backupContent';
@@ -33,7 +33,7 @@ function listVehicles({ controllers, vehicle, importedVehicles }: LocalState): N
 
   function addProfile(fullName: string, profile: VehicleProfile): void {
     // An advertised name has no length limit of ours.
-    const name = [...fullName].slice(0, MAX_NAME_LENGTH).join('');
+    const name = truncateText(fullName, MAX_NAME_LENGTH);
     const existingProfile = profiles.get(name);
     const isNameTaken = existingProfile && !areProfilesEqual(existingProfile, profile);
     profiles.set(isNameTaken ? createCopyName(name, [...profiles.keys()]) : name, profile);

@@ -27,3 +27,8 @@ export function getConnectionState(connection: Connection, isScanning: boolean):
 export function isPermanentFailure(error: unknown): boolean {
   return hasErrorCode(error, 'incompatible', 'app_outdated', 'stale_bond');
 }
+
+/** Whether a command failed without an ack, so that the controller may still have executed it. */
+export function isUnacknowledged(error: unknown): boolean {
+  return hasErrorCode(error, 'ack_timeout', 'link_lost', 'cancelled');
+}

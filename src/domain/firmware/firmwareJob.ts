@@ -66,6 +66,12 @@ export function isJobRunning(job: FirmwareJob | null): boolean {
   return getRunningStep(job) !== null;
 }
 
+export function assertNoRunningJob(job: FirmwareJob | null): void {
+  const step = getRunningStep(job);
+  if (step)
+    throw new AppError('update_in_progress', `A firmware job is running with state=${step}`);
+}
+
 /** Returns the step that is running, or the one at which the job ended. */
 export function getLastStep(job: FirmwareJob): FirmwareStep {
   return getRunningStep(job) ?? job.stoppedStep ?? 'confirming';

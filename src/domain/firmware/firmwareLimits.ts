@@ -1,5 +1,4 @@
-export const KIB = 1024;
-export const MIB = 1024 * KIB;
+import { KIB, MIB } from '../limits';
 
 export const MAX_MANIFEST_BYTES = 64 * KIB;
 export const MAX_IMAGE_BYTES = 8 * MIB;

@@ -1,5 +1,5 @@
+import { KIB, MIB } from '../limits';
 import { formatDuration } from '../text';
-import { KIB, MIB } from './firmwareLimits';
 
 function convertToUnitOf(totalBytes: number, byteCount: number): number {
   return totalBytes < MIB ? Math.ceil(byteCount / KIB) : Number((byteCount / MIB).toFixed(1));

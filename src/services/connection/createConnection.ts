@@ -1,6 +1,6 @@
 import type { Controller, ControllerIdentity } from '../../domain/controller/controller';
 import { AppError } from '../../domain/errors/appError';
-import { isJobRunning } from '../../domain/firmware/firmwareJob';
+import { assertNoRunningJob, isJobRunning } from '../../domain/firmware/firmwareJob';
 import type { ServiceContext } from '../serviceContext';
 import type { Bluetooth } from './bluetooth';
 import type { ControllerClient } from './controllerClient';
@@ -28,9 +28,7 @@ export function createConnection(
   startLightStateSync(context, { client, sessions });
 
   function assertNoUpdate(): void {
-    if (isJobRunning(stores.firmwareJob.getState())) {
-      throw new AppError('update_in_progress', 'A firmware job is using the link');
-    }
+    assertNoRunningJob(stores.firmwareJob.getState());
   }
 
   function disconnectController(): void {

@@ -1,3 +1,4 @@
+import { assertCanScan } from '../../domain/controller/bluetoothStatus';
 import { IDLE_SCAN } from '../../domain/controller/connection';
 import type { DiscoveredController } from '../../domain/controller/controller';
 import { AppError, toAppError } from '../../domain/errors/appError';
@@ -33,8 +34,7 @@ export function createScanner({ ports, stores }: ServiceContext, bluetooth: Blue
         stores.connection.set({ state: 'disconnected' });
       }
       try {
-        const status = await bluetooth.requestAccess();
-        if (status !== 'ready') throw new AppError(status, `Cannot scan with status=${status}`);
+        assertCanScan(await bluetooth.requestAccess());
         if (!signal.aborted) await ports.link.scan(recordDiscovery, signal);
         if (!signal.aborted) finishScan(null);
       } catch (error) {

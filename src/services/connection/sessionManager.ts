@@ -1,3 +1,4 @@
+import { assertCanConnect } from '../../domain/controller/bluetoothStatus';
 import { isPermanentFailure, type Connection } from '../../domain/controller/connection';
 import type { ControllerIdentity } from '../../domain/controller/controller';
 import { assertPairingCode } from '../../domain/controller/pairingCode';
@@ -95,10 +96,7 @@ export function createSessionManager(
       ? bluetooth.requestAccess()
       : bluetooth.refreshStatus());
     assertCurrent(session);
-    // Only scanning needs location services.
-    if (status !== 'ready' && status !== 'location_off') {
-      throw new AppError(status, `Cannot connect with status=${status}`);
-    }
+    assertCanConnect(status);
     const { mtu } = await link.connect(target.id);
     assertCurrent(session);
     const mayBond = trigger === 'owner' && !records.findController(target.id);

@@ -1,6 +1,6 @@
+import { isUnacknowledged } from '../../domain/controller/connection';
 import { patchController } from '../../domain/controller/controller';
 import { assertPairingCode, type CodeChangeOutcome } from '../../domain/controller/pairingCode';
-import { hasErrorCode } from '../../domain/errors/appError';
 import type { Command } from '../../protocol/commands';
 import type { CommandContext } from '../commandContext';
 
@@ -13,7 +13,7 @@ export function createPairing({ stores, client, connection }: CommandContext) {
     try {
       await client.sendCommand(command);
     } catch (error) {
-      if (hasErrorCode(error, 'ack_timeout', 'link_lost', 'cancelled')) return 'unconfirmed';
+      if (isUnacknowledged(error)) return 'unconfirmed';
       throw error;
     }
     const hasPairingCode = command.op === 'pin_set';

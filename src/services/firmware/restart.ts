@@ -1,6 +1,7 @@
-import { isPermanentFailure } from '../../domain/controller/connection';
+import { isPermanentFailure, isUnacknowledged } from '../../domain/controller/connection';
 import type { Controller } from '../../domain/controller/controller';
-import { AppError, hasErrorCode } from '../../domain/errors/appError';
+import { AppError } from '../../domain/errors/appError';
+import { waitMs } from '../../domain/waiting';
 import type { CommandContext } from '../commandContext';
 import type { SessionInfo } from '../connection/sessionManager';
 
@@ -13,7 +14,7 @@ export async function commitImage({ client }: CommandContext): Promise<void> {
     await client.sendCommand({ op: 'fw_end' });
   } catch (error) {
     // Without an ack the result is unknown, and the version after the restart decides.
-    if (!hasErrorCode(error, 'link_lost', 'ack_timeout', 'cancelled')) throw error;
+    if (!isUnacknowledged(error)) throw error;
   }
 }
 
@@ -36,7 +37,7 @@ export async function waitForNewSession(
       if (isPermanentFailure(error)) throw error;
       lastError = error;
     }
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitMs(POLL_INTERVAL_MS);
   }
   const message = `No new session with controllerId=${controller.id} in ${RESTART_TIMEOUT_MS} ms`;
   throw new AppError('restart_timeout', message, { cause: lastError });

@@ -1,6 +1,6 @@
 import { findBoundController, type Controller } from '../../domain/controller/controller';
 import { AppError } from '../../domain/errors/appError';
-import { isJobRunning } from '../../domain/firmware/firmwareJob';
+import { assertNoRunningJob } from '../../domain/firmware/firmwareJob';
 import { isPhoneTimed } from '../../domain/library/eligibility';
 import { requireActionItem, type ItemAction } from '../../domain/lightActions/actionItem';
 import {
@@ -14,7 +14,7 @@ import type { CommandContext } from '../commandContext';
 import type { Lighting } from '../lighting/lighting';
 import { assertNotExpired } from './deadline';
 import { readActionItems } from './readActionItems';
-import { waitUntil } from './waitUntil';
+import { waitUntil } from '../../domain/waiting';
 
 /** Returns a function that checks one request, connects to the bound controller and sends it. */
 export function createActionExecutor(
@@ -27,9 +27,7 @@ export function createActionExecutor(
     if (isCarSource(source) && !stores.settings.getState().isCarDisplayEnabled) {
       throw new AppError('car_display_disabled', `source=${source} needs isCarDisplayEnabled`);
     }
-    if (isJobRunning(stores.firmwareJob.getState())) {
-      throw new AppError('update_in_progress', 'A light action cannot interrupt a firmware job');
-    }
+    assertNoRunningJob(stores.firmwareJob.getState());
     return controller;
   }
 

@@ -10,7 +10,7 @@ import type { Lighting } from '../lighting/lighting';
 import { createActionExecutor } from './actionExecutor';
 import { assertNotExpired, raceDeadline } from './deadline';
 import { createSnapshotPublisher } from './snapshotPublisher';
-import { waitUntil } from './waitUntil';
+import { waitUntil } from '../../domain/waiting';
 
 /** Runs the requests of widgets and voice shortcuts, with or without a React tree. */
 export function createLightActions(context: CommandContext, lighting: Lighting) {

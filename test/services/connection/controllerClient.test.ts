@@ -1,4 +1,5 @@
 import { createStandIns } from '../../../dev/standIns/createStandIns';
+import { waitMs } from '../../../src/domain/waiting';
 import { getNextSeq } from '../../../src/protocol/commands';
 import { createControllerClient } from '../../../src/services/connection/controllerClient';
 import { advanceTimers, captureError } from '../../support/timers';
@@ -77,7 +78,7 @@ it('rejects the command and the queue after the second timeout', async () => {
 });
 
 it('starts the timeout when the write ends', async () => {
-  const send = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 2_000)));
+  const send = jest.fn(() => waitMs(2_000));
   const { client } = await connectClient(() => ({ send }));
 
   client.sendCommand(POWER_ON);

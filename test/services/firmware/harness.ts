@@ -1,7 +1,6 @@
-import { FakeBleManager } from '../../../dev/simulator/ble/fakeBleManager';
+import { createSimulatedBleLink } from '../../../dev/simulator/ble/simulatedBleLink';
 import { createSimulatedControllers } from '../../../dev/simulator/controllers';
 import { onFrameReceived } from '../../../dev/simulator/firmwareLink';
-import { createBleControllerLink } from '../../../src/adapters/bluetooth/bleControllerLink';
 import { advanceUntilSettled } from '../../support/link';
 import { connectController, startServices } from '../../support/services';
 
@@ -19,7 +18,7 @@ export async function startFirmwareServices(hostConfig = {}, overrides = {}) {
 /** Connects through the production adapter, where a restart is noticed only after 4 s. */
 export function startRadioServices(profile) {
   const controllers = createSimulatedControllers();
-  const link = createBleControllerLink(() => new FakeBleManager(controllers, profile));
+  const { link } = createSimulatedBleLink(controllers, profile);
   return startFirmwareServices({}, { controllers, link });
 }
 

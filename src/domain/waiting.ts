@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../domain/emitter';
+import type { Unsubscribe } from './emitter';
 
 type Subscribe = (listener: () => void) => Unsubscribe;
 
@@ -16,4 +16,8 @@ function waitForEvent(eventSources: readonly Subscribe[]): Promise<void> {
 /** Evaluates `condition` after each event has been fully handled, not from inside its listener. */
 export async function waitUntil(condition: () => boolean, eventSources: readonly Subscribe[]) {
   while (!condition()) await waitForEvent(eventSources);
+}
+
+export function waitMs(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
