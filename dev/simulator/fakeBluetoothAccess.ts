@@ -8,7 +8,6 @@ export interface FakeBluetoothAccess extends BluetoothAccess {
   setStatus(status: BluetoothStatus): void;
   getStatusSync(): BluetoothStatus;
   getRequestCount(): number;
-  getListenerCount(): number;
 }
 
 export function createFakeBluetoothAccess(): FakeBluetoothAccess {
@@ -35,6 +34,5 @@ export function createFakeBluetoothAccess(): FakeBluetoothAccess {
     },
     getStatusSync: () => currentStatus,
     getRequestCount: () => requestCount,
-    getListenerCount: statusChanges.getListenerCount,
   };
 }

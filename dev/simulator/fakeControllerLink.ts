@@ -23,7 +23,6 @@ const MTU = 185;
 interface FakeControllerLink extends ControllerLink {
   /** Loses the open link, as when the phone moves out of range. */
   dropLink(): void;
-  getListenerCount(): number;
 }
 
 interface OpenLink {
@@ -33,7 +32,7 @@ interface OpenLink {
 
 /** Delivers whole frames through microtasks. Only a scan and a pending connect hold a timer. */
 export function createFakeControllerLink(
-  controllers: Record<string, SimulatedController> | SimulatedController[],
+  controllers: Record<string, SimulatedController>,
   bluetoothAccess: FakeBluetoothAccess,
 ): FakeControllerLink {
   const notifications = createEmitter<ResponseFrame>();
@@ -54,7 +53,7 @@ export function createFakeControllerLink(
     openLink = null;
   }
 
-  function loseLink(error = new AppError('link_lost', 'The simulated link was lost')) {
+  function reportLinkLoss(error = new AppError('link_lost', 'The simulated link was lost')) {
     if (!openLink) return;
     closeLink();
     linkLosses.emit(error);
@@ -68,7 +67,7 @@ export function createFakeControllerLink(
           if (openLink?.endpoint === endpoint) notifications.emit(frame);
         });
       },
-      onLinkLoss: loseLink,
+      onLinkLoss: reportLinkLoss,
     });
     return { controller, endpoint };
   }
@@ -80,7 +79,7 @@ export function createFakeControllerLink(
     // Android needs location services to scan, not to connect.
     if (status === 'location_off') return;
     connectOperation?.reject(error);
-    loseLink(error);
+    reportLinkLoss(error);
   });
 
   return {
@@ -131,7 +130,6 @@ export function createFakeControllerLink(
     async setHighPriority() {
       getOpenLink();
     },
-    dropLink: () => loseLink(),
-    getListenerCount: () => notifications.getListenerCount() + linkLosses.getListenerCount(),
+    dropLink: () => reportLinkLoss(),
   };
 }

@@ -3,7 +3,6 @@ export type Unsubscribe = () => void;
 interface Emitter<T> {
   subscribe: (listener: (event: T) => void) => Unsubscribe;
   emit: (event: T) => void;
-  getListenerCount: () => number;
 }
 
 export function createEmitter<T = void>(): Emitter<T> {
@@ -16,6 +15,5 @@ export function createEmitter<T = void>(): Emitter<T> {
       };
     },
     emit: (event) => [...listeners].forEach((listener) => listener(event)),
-    getListenerCount: () => listeners.size,
   };
 }

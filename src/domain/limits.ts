@@ -26,6 +26,7 @@ export function clampToRange(value: number, { min, max }: IntegerRange): number 
 
 /** Returns null unless `text` is a whole number within `range`, with any surrounding spaces. */
 export function parseInteger(text: string, range: IntegerRange): number | null {
-  const value = /^\d+$/.test(text.trim()) ? Number(text) : Number.NaN;
-  return clampToRange(value, range) === value ? value : null;
+  if (!/^\d+$/.test(text.trim())) return null;
+  const value = Number(text);
+  return value >= range.min && value <= range.max ? value : null;
 }

@@ -15,8 +15,13 @@ export function createSettings({ stores }: ServiceContext) {
     setVehicle(profile: VehicleProfile): void {
       const vehicle = vehicleProfileSchema.parse(profile);
       const controllerId = stores.controller.getState()?.id;
-      if (controllerId === undefined) stores.defaultVehicle.update(() => vehicle);
-      else stores.controllers.update((all) => patchController(all, controllerId, { vehicle }));
+      if (controllerId === undefined) {
+        stores.defaultVehicle.update(() => vehicle);
+      } else {
+        stores.controllers.update((controllers) =>
+          patchController(controllers, controllerId, { vehicle }),
+        );
+      }
     },
   };
 }

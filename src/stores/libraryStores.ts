@@ -18,13 +18,13 @@ function defineCarSlotsFormat(): StoredFormat<readonly CarSlot[]> {
 
 /** What the owner makes. All controllers share it. */
 export function createLibraryStores(persistence: Persistence) {
-  const persist = <T>(format: StoredFormat<T>) => createPersistedStore(persistence, format);
+  const createStore = <T>(format: StoredFormat<T>) => createPersistedStore(persistence, format);
   return {
-    customEffects: persist(defineListFormat('customEffects', effectRecordSchema)),
-    adjustments: persist(defineListFormat('adjustments', adjustmentSchema)),
-    combos: persist(defineListFormat('combos', comboSchema)),
-    comboDrafts: persist(defineListFormat('comboDrafts', comboDraftSchema)),
-    favorites: persist(defineListFormat('favorites', favoriteSchema)),
-    carSlots: persist(defineCarSlotsFormat()),
+    customEffects: createStore(defineListFormat('customEffects', effectRecordSchema)),
+    adjustments: createStore(defineListFormat('adjustments', adjustmentSchema)),
+    combos: createStore(defineListFormat('combos', comboSchema)),
+    comboDrafts: createStore(defineListFormat('comboDrafts', comboDraftSchema)),
+    favorites: createStore(defineListFormat('favorites', favoriteSchema)),
+    carSlots: createStore(defineCarSlotsFormat()),
   };
 }

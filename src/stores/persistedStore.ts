@@ -27,7 +27,7 @@ export function createPersistedStore<T>(
   format: StoredFormat<T>,
 ): PersistedStore<T> {
   const { set, ...store } = createValueStore(format.salvage(undefined));
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   let writeProtection: AppError | null = new AppError(
     'load_failed',
     `key=${format.key} is not loaded`,
@@ -46,7 +46,7 @@ export function createPersistedStore<T>(
     getWriteProtection: () => writeProtection,
 
     load: () =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         const result = await loadStoredValue(storage, format);
         writeProtection = result.status === 'protected' ? result.error : null;
         const updates = pendingUpdates ?? [];
@@ -60,14 +60,14 @@ export function createPersistedStore<T>(
       set(getNextValue(store.getState()));
       if (isUpdateQueued) return;
       isUpdateQueued = true;
-      enqueue(() => {
+      enqueueTask(() => {
         isUpdateQueued = false;
         return writeValue(store.getState());
       }).catch(reportError);
     },
 
     save: (getNextValue) =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         const previousValue = store.getState();
         const nextValue = getNextValue(previousValue);
         await writeValue(nextValue);

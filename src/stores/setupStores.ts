@@ -21,17 +21,17 @@ const lastControllerFormat = defineFieldsFormat(
 
 /** The settings, the controllers and the vehicles. */
 export function createSetupStores(persistence: Persistence) {
-  const persist = <T>(format: StoredFormat<T>) => createPersistedStore(persistence, format);
+  const createStore = <T>(format: StoredFormat<T>) => createPersistedStore(persistence, format);
   return {
-    settings: persist(defineFieldsFormat('settings', settingsSchema, DEFAULT_SETTINGS)),
-    controllers: persist(defineListFormat('controllers', controllerSchema)),
-    lastController: persist(lastControllerFormat),
-    lastLights: persist(defineRecordFormat('lastLights', lightStateSchema.nullable(), null)),
-    bootConfigs: persist(defineListFormat('bootConfigs', bootConfigSchema)),
+    settings: createStore(defineFieldsFormat('settings', settingsSchema, DEFAULT_SETTINGS)),
+    controllers: createStore(defineListFormat('controllers', controllerSchema)),
+    lastController: createStore(lastControllerFormat),
+    lastLights: createStore(defineRecordFormat('lastLights', lightStateSchema.nullable(), null)),
+    bootConfigs: createStore(defineListFormat('bootConfigs', bootConfigSchema)),
     /** The vehicle while there is no current controller. */
-    defaultVehicle: persist(
+    defaultVehicle: createStore(
       defineRecordFormat('defaultVehicle', vehicleProfileSchema, DEFAULT_VEHICLE),
     ),
-    importedVehicles: persist(defineListFormat('importedVehicles', namedVehicleSchema)),
+    importedVehicles: createStore(defineListFormat('importedVehicles', namedVehicleSchema)),
   };
 }

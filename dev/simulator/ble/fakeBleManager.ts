@@ -48,7 +48,7 @@ export class FakeBleManager implements BleCentral {
   private isWriting = false;
 
   constructor(
-    controllers: Record<string, SimulatedController> | SimulatedController[],
+    controllers: Record<string, SimulatedController>,
     private readonly profile: LinkProfile,
   ) {
     this.controllers = Object.values(controllers);

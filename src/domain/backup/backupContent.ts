@@ -94,7 +94,7 @@ export function countRecords(content: BackupContent): number {
   return LIST_NAMES.reduce((count, name) => count + content[name].length, 0);
 }
 
-/** Of records with the same key, the last one stands, at the position of the first. */
+/** A record replaces an earlier one with the same key, and keeps its position. */
 export function indexRecords<Name extends ListName>(
   name: Name,
   records: readonly BackupRecords[Name][],

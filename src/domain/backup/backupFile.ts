@@ -17,11 +17,11 @@ const FORMAT_VERSION = 1;
 const fileSchema = z.looseObject({ format: z.literal(FORMAT_NAME) });
 const namedRecordSchema = z.object({ name: nameSchema });
 
-/** `problem` is in the owner's words. */
-function createInvalidError(path: string, problem: string, cause?: unknown): AppError {
+/** `reason` is in the owner's words. */
+function createInvalidError(path: string, reason: string, cause?: unknown): AppError {
   return new AppError('backup_invalid', `Invalid backup value at path=${path}`, {
     cause,
-    details: { reason: problem },
+    details: { reason },
   });
 }
 
@@ -37,15 +37,19 @@ function parseList<Name extends ListName>(name: Name, list: unknown): BackupReco
   if (!Array.isArray(list)) throw createInvalidError(name, `its list of ${noun}s is missing`);
   const keys = new Set<string>();
   return list.map((data: unknown, index) => {
+    const path = `${name}[${index}]`;
     const result = schema.safeParse(data);
-    if (result.success && !keys.has(getKey(result.data))) {
-      keys.add(getKey(result.data));
-      return result.data;
+    if (!result.success) {
+      const field = String(result.error.issues[0]?.path[0] ?? 'value');
+      const reason = `${describeRecord(name, index, data)} has no valid “${field}”`;
+      throw createInvalidError(path, reason, result.error);
     }
-    const [field = 'value'] = result.error?.issues[0]?.path ?? [];
-    const fault = result.success ? 'appears twice' : `has no valid “${String(field)}”`;
-    const problem = `${describeRecord(name, index, data)} ${fault}`;
-    throw createInvalidError(`${name}[${index}]`, problem, result.error);
+    const key = getKey(result.data);
+    if (keys.has(key)) {
+      throw createInvalidError(path, `${describeRecord(name, index, data)} appears twice`);
+    }
+    keys.add(key);
+    return result.data;
   });
 }
 
@@ -86,12 +90,4 @@ export function parseBackup(bytes: Uint8Array): BackupContent {
 export function serializeBackup(content: BackupContent): string {
   const lists = createContent((name) => parseList(name, content[name]));
   return `${JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, ...lists }, null, 2)}\n`;
-}
-
-/** ASCII punctuation, spaces, control characters and the marks that change text direction. */
-const UNSAFE_FILE_NAME_CHARACTERS = /[^0-9A-Za-z\u00c0-\u1fff\u2070-\uffff]/;
-
-export function createFileName(kind: 'backup' | 'combo', label: string): string {
-  const words = label.split(UNSAFE_FILE_NAME_CHARACTERS).filter((word) => word !== '');
-  return `${['Prowlight', kind, ...words].join('-')}.json`;
 }

@@ -1,5 +1,5 @@
+import { replaceRemovedEffects } from '../combos/combo';
 import type { EffectRef } from '../effects/effect';
-import { removeFromCombos } from '../library/itemUses';
 import type { Catalog, LibraryItem } from '../library/libraryItem';
 import type { BackupContent } from './backupContent';
 
@@ -24,11 +24,7 @@ export function removeDanglingRefs(backup: BackupContent, items: ItemIndex): Bac
   return {
     ...backup,
     adjustments: backup.adjustments.filter(({ effectId }) => hasEffect(effectId)),
-    combos: backup.combos.flatMap((combo) =>
-      combo.segments
-        .filter(({ effectId }) => !hasEffect(effectId))
-        .reduce((combos, { effectId }) => removeFromCombos(combos, effectId), [combo]),
-    ),
+    combos: backup.combos.map((combo) => replaceRemovedEffects(combo, (id) => !hasEffect(id))),
     favorites: backup.favorites.filter(hasItem),
     carSlots: backup.carSlots.filter(({ ref }) => hasItem(ref)),
   };

@@ -15,7 +15,7 @@ export const comboDraftSchema = z.object({
   segments: z.array(draftSegmentSchema).max(MAX_SEGMENT_COUNT),
 });
 
-/** A combo as it stands in the editor. Its name and segment count may still be invalid. */
+/** The editor's unsaved copy of a combo. Its name and segment count may still be invalid. */
 export type ComboDraft = z.infer<typeof comboDraftSchema>;
 
 export function createComboDraft(id: string, source?: Omit<ComboContent, 'id'>): ComboDraft {

@@ -32,3 +32,17 @@ export function isPermanentFailure(error: unknown): boolean {
 export function isUnacknowledged(error: unknown): boolean {
   return hasErrorCode(error, 'ack_timeout', 'link_lost', 'cancelled');
 }
+
+export function getConnectionAfterFailure(
+  connection: Connection,
+  target: ControllerIdentity,
+  error: AppError,
+): Connection {
+  // An automatic attempt never sets `connecting`, and only its permanent failure is shown.
+  const isAutomaticAttempt = connection.state === 'disconnected' || connection.state === 'error';
+  if (isAutomaticAttempt && !isPermanentFailure(error)) return connection;
+  if (error.code === 'link_lost' && connection.state !== 'connecting') {
+    return { state: 'disconnected' };
+  }
+  return { state: 'error', target, error };
+}

@@ -41,14 +41,10 @@ function getSingleColourFamily(colour: string): ColourFamily {
 
 /** White and black are neutral: next to one other family, they do not make an effect `multi`. */
 export function getColourFamily(colours: readonly string[]): ColourFamily {
-  let result: ColourFamily = 'white';
-  for (const colour of colours) {
-    const family = getSingleColourFamily(colour);
-    if (family === 'white' || family === result) continue;
-    if (result !== 'white') return 'multi';
-    result = family;
-  }
-  return result;
+  const families = new Set(colours.map(getSingleColourFamily));
+  families.delete('white');
+  if (families.size > 1) return 'multi';
+  return [...families][0] ?? 'white';
 }
 
 /** Accepts 3 or 6 hex digits, with or without `#` and surrounding spaces. */

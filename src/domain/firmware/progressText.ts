@@ -14,7 +14,7 @@ export function formatPartialSize(progress: number, sizeBytes: number): string {
   return `${convertToUnitOf(sizeBytes, progress * sizeBytes)} of ${formatSize(sizeBytes)}`;
 }
 
-/** Rounds an estimate above a minute to whole minutes, since its seconds are noise. */
+/** Rounds an estimate above a minute to whole minutes, since it is not accurate to a second. */
 export function formatRemainingTime(remainingSec: number): string {
   const roundedSec = remainingSec < 60 ? remainingSec : Math.round(remainingSec / 60) * 60;
   return `About ${formatDuration(roundedSec)} left`;

@@ -7,7 +7,7 @@ import type { Catalog, ComboItem } from './libraryItem';
 
 const DARK_LIGHT = createStaticLight(BLACK);
 
-/** The first, the middle and the last colour. More would make the tile's gradient stripy. */
+/** The first, the middle and the last colour. More stops would show as bands on the tile. */
 function pickTileColours(colours: readonly string[]): string[] {
   const litColours = colours.filter((colour) => colour !== BLACK);
   const indexes = [0, Math.floor(litColours.length / 2), litColours.length - 1];

@@ -1,7 +1,6 @@
 import type { ComboContent } from '../combos/combo';
 import { isUsedAtBoot, type BootConfig } from '../controller/bootConfig';
 import type { Controller } from '../controller/controller';
-import { LIGHTS_OFF_EFFECT_ID } from '../effects/effect';
 import type { CarSlot } from './carSlot';
 import { isFavorite, type Favorite } from './favorite';
 
@@ -34,20 +33,4 @@ export function listItemUses(itemId: string, records: ReferringRecords): string[
       .filter((combo) => isUsedInCombo(combo, itemId))
       .map(({ name }) => `Combo “${name}”, where Lights Off replaces it`),
   ];
-}
-
-/** Substitutes Lights Off for `effectId`, so that each combo keeps its timing and is never empty. */
-export function removeFromCombos<T extends ComboContent>(
-  combos: readonly T[],
-  effectId: string,
-): T[] {
-  return combos.map((combo) => {
-    if (!isUsedInCombo(combo, effectId)) return combo;
-    const segments = combo.segments.map((segment) =>
-      segment.effectId === effectId
-        ? { ...segment, effectId: LIGHTS_OFF_EFFECT_ID, overrides: {} }
-        : segment,
-    );
-    return { ...combo, segments };
-  });
 }

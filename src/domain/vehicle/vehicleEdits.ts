@@ -22,10 +22,16 @@ export function replaceZone(vehicle: VehicleProfile, zone: Zone): VehicleProfile
   return { ...vehicle, zones };
 }
 
+function isSameZone(zone: Zone, other: Zone | undefined): boolean {
+  return (
+    zone.id === other?.id && zone.ledCount === other.ledCount && zone.reversed === other.reversed
+  );
+}
+
 export function areZonesEqual(first: readonly Zone[], second: readonly Zone[]): boolean {
-  const serializeZones = (zones: readonly Zone[]) =>
-    zones.map(({ id, ledCount, reversed }) => [id, ledCount, reversed]).join();
-  return serializeZones(first) === serializeZones(second);
+  return (
+    first.length === second.length && first.every((zone, index) => isSameZone(zone, second[index]))
+  );
 }
 
 /** An edit that adds no LEDs is accepted, so a profile above `maxLedCount` can be cut in steps. */

@@ -1,10 +1,6 @@
 import type { BackupContent } from '../../domain/backup/backupContent';
-import {
-  assertBackupSize,
-  createFileName,
-  parseBackup,
-  serializeBackup,
-} from '../../domain/backup/backupFile';
+import { assertBackupSize, parseBackup, serializeBackup } from '../../domain/backup/backupFile';
+import { createFileName } from '../../domain/backup/fileName';
 import {
   planImport,
   selectChanges,
@@ -65,7 +61,7 @@ export function createBackup({ ports: { backupFiles }, stores }: ServiceContext)
       await backupFiles.shareFile(createFileName('combo', name), serializeBackup(content));
     },
 
-    /** Has the owner pick a file, and changes nothing. Resolves with null when they cancel. */
+    /** Opens the file picker, and changes no store. Resolves with null when it is cancelled. */
     async prepareImport(): Promise<ImportPlan | null> {
       const file = await backupFiles.pickFile();
       if (!file) return null;

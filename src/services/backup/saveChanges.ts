@@ -25,10 +25,14 @@ async function rollBackWrites(undoStack: readonly UndoWrite[]): Promise<void> {
 export async function saveChanges(stores: Stores, changes: BackupContent): Promise<void> {
   const undoStack: UndoWrite[] = [];
 
-  async function saveList<T>(name: ListName, store: PersistedStore<T>, merge: (value: T) => T) {
+  async function saveList<T>(
+    name: ListName,
+    store: PersistedStore<T>,
+    mergeChanges: (value: T) => T,
+  ) {
     if (changes[name].length === 0) return;
     const previousValue = store.getState();
-    await store.save(merge);
+    await store.save(mergeChanges);
     undoStack.unshift(() => store.save(() => previousValue));
   }
 

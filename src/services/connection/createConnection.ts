@@ -31,7 +31,7 @@ export function createConnection(
     assertNoRunningJob(stores.firmwareJob.getState());
   }
 
-  function disconnectController(): void {
+  function cancelConnection(): void {
     stores.lastController.update((last) => ({ ...last, shouldReconnect: false }));
     sessions.closeSession();
   }
@@ -56,13 +56,13 @@ export function createConnection(
 
     async disconnectController(): Promise<void> {
       assertNoUpdate();
-      disconnectController();
+      cancelConnection();
     },
 
     async forgetController(controllerId: string): Promise<void> {
       assertNoUpdate();
       const activeControllerId = sessions.getControllerId() ?? stores.controller.getState()?.id;
-      if (activeControllerId === controllerId) disconnectController();
+      if (activeControllerId === controllerId) cancelConnection();
       await records.deleteController(controllerId);
     },
 
@@ -79,7 +79,7 @@ export function createConnection(
       stores.connection.getState().state === 'connected' &&
       !isJobRunning(stores.firmwareJob.getState()),
 
-    cancelConnection: disconnectController,
+    cancelConnection,
     submitPairingCode: sessions.submitPairingCode,
     renameController: records.renameController,
     bindController: records.bindController,

@@ -13,6 +13,7 @@ export function startLightStateSync(
   function recordChange(change: StateChange | null): void {
     if (!change) return;
     const controllerId = sessions.getControllerId();
+    // The schema rejects a change without a session, and a partial one before the first full state.
     stores.lastLights.update(
       (lights) => lightStateSchema.safeParse({ ...lights, ...change, controllerId }).data ?? lights,
     );

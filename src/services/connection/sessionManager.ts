@@ -1,5 +1,9 @@
 import { assertCanConnect } from '../../domain/controller/bluetoothStatus';
-import { isPermanentFailure, type Connection } from '../../domain/controller/connection';
+import {
+  getConnectionAfterFailure,
+  isPermanentFailure,
+  type Connection,
+} from '../../domain/controller/connection';
 import type { ControllerIdentity } from '../../domain/controller/controller';
 import { assertPairingCode } from '../../domain/controller/pairingCode';
 import { createEmitter } from '../../domain/emitter';
@@ -39,7 +43,7 @@ export function createSessionManager(
   { ports: { link }, stores, reportError }: ServiceContext,
   { client, bluetooth, records }: Dependencies,
 ) {
-  const closings = createEmitter();
+  const closeEvents = createEmitter();
   let current: { session: Session; handshake: Promise<SessionInfo> } | null = null;
 
   function assertCurrent(session: Session): void {
@@ -56,18 +60,16 @@ export function createSessionManager(
     client.rejectPendingRequests(reason);
     if (wasOpen) link.disconnect().catch(reportError);
     stores.connection.set(nextConnection);
-    closings.emit();
+    closeEvents.emit();
   }
 
   function failSession(cause: unknown): void {
     if (!current) return;
     const error = toAppError(cause);
-    const connection = stores.connection.getState();
-    const isUnseenAttempt = connection.state === 'disconnected' || connection.state === 'error';
-    const isLinkLoss = connection.state !== 'connecting' && error.code === 'link_lost';
-    if (isUnseenAttempt && !isPermanentFailure(error)) closeSession(connection, error);
-    else if (isLinkLoss) closeSession({ state: 'disconnected' }, error);
-    else closeSession({ state: 'error', target: current.session.target, error }, error);
+    closeSession(
+      getConnectionAfterFailure(stores.connection.getState(), current.session.target, error),
+      error,
+    );
   }
 
   /** A failure of `step` closes `session`, unless another session has already replaced it. */
@@ -82,6 +84,7 @@ export function createSessionManager(
 
   async function finishHandshake(session: Session, info: ControllerInfo): Promise<void> {
     assertCurrent(session);
+    // This only validates the ack. `lightStateSync` has already stored its fields.
     parseAckFields('state', stateFieldsSchema, await client.sendCommand({ op: 'state' }));
     assertCurrent(session);
     records.recordConnection(session.target, info);
@@ -92,9 +95,8 @@ export function createSessionManager(
     const { target, trigger } = session;
     // A Forget that is still being stored would delete what this connection records.
     await records.waitForDeletions();
-    const status = await (trigger === 'owner'
-      ? bluetooth.requestAccess()
-      : bluetooth.refreshStatus());
+    const status =
+      trigger === 'owner' ? await bluetooth.requestAccess() : await bluetooth.refreshStatus();
     assertCurrent(session);
     assertCanConnect(status);
     const { mtu } = await link.connect(target.id);
@@ -160,6 +162,6 @@ export function createSessionManager(
     failSession,
     /** The controller of the open link or the pending attempt. */
     getControllerId: () => current?.session.target.id ?? null,
-    onClose: closings.subscribe,
+    onClose: closeEvents.subscribe,
   };
 }

@@ -22,8 +22,8 @@ export function startJobRecovery({ ports, stores, storesLoaded, reportError }: S
     const job = stores.firmwareJob.getState();
     const controller = stores.controller.getState();
     if (job?.state !== 'failed' || job.controllerId !== controller?.id) return;
-    if (hasReachedRestart(job))
-      stores.firmwareJob.update(() => confirmJob(job, controller.firmware));
+    if (!hasReachedRestart(job)) return;
+    stores.firmwareJob.update(() => confirmJob(job, controller.firmware));
   }
 
   storesLoaded.then(failInterruptedJob).catch(reportError);

@@ -1,9 +1,9 @@
+import { removeFromCombos } from '../../domain/combos/combo';
 import type { EffectRef } from '../../domain/effects/effect';
 import { NO_OVERRIDES, setAdjustment } from '../../domain/library/adjustment';
 import { removeFromBootConfigs } from '../../domain/controller/bootConfig';
 import { removeFromCarSlots } from '../../domain/library/carSlot';
 import { removeFavorite } from '../../domain/library/favorite';
-import { removeFromCombos } from '../../domain/library/itemUses';
 import type { ComboPlayer } from '../lighting/comboPlayer';
 import type { ServiceContext } from '../serviceContext';
 

@@ -39,11 +39,14 @@ export function createActionExecutor(
     await waitUntil(() => !client.isAwaitingAck(), queueEvents);
     assertNotExpired(request, 'unreachable');
 
-    const link = stores.connection.getState();
-    if (link.state === 'disconnected' || link.target.id !== controller.id) {
+    const currentConnection = stores.connection.getState();
+    if (
+      currentConnection.state === 'disconnected' ||
+      currentConnection.target.id !== controller.id
+    ) {
       throw new AppError('unreachable', `The link to controllerId=${controller.id} was closed`);
     }
-    if (link.state === 'authenticating') {
+    if (currentConnection.state === 'authenticating') {
       throw new AppError('pairing_code_required', `controllerId=${controller.id} requires auth`);
     }
   }

@@ -9,7 +9,7 @@ import { readActionItems } from './readActionItems';
 const DEBOUNCE_MS = 500;
 
 function readSnapshot(stores: Stores, errors: WidgetErrors) {
-  const boundController = findBoundController(stores.controllers.getState()) ?? null;
+  const boundController = findBoundController(stores.controllers.getState());
   const lastLights = stores.lastLights.getState();
   const lights = lastLights?.controllerId === boundController?.id ? lastLights : null;
   const appliedItem = lights?.itemId ? stores.catalog.getState().get(lights.itemId) : undefined;
@@ -69,7 +69,7 @@ export function createSnapshotPublisher({
   storesLoaded.then(startPublishing).catch(reportError);
 
   return {
-    /** A success from any source clears every error, because the controller is then in reach. */
+    /** A success from any source clears every error, because the controller is then reachable. */
     publishResult(source: LightActionSource, result: LightActionResult): Promise<void> {
       if (result.status === 'success') errors = {};
       else if (source !== 'shortcut') errors = { ...errors, [source]: result.message };

@@ -118,8 +118,8 @@ export function createComboPlayer(
   stores.playback.subscribe((playback, previousPlayback) => {
     const isPlaying = playback?.status === 'playing';
     if (isPlaying === (previousPlayback?.status === 'playing')) return;
-    const { wakeLock } = ports;
-    (isPlaying ? wakeLock.acquire('combo') : wakeLock.release('combo')).catch(reportError);
+    if (isPlaying) ports.wakeLock.acquire('combo').catch(reportError);
+    else ports.wakeLock.release('combo').catch(reportError);
   });
 
   return {

@@ -33,7 +33,9 @@ export function startComboStepper(
 
   function sendDueSteps(): void {
     if (isStopped || isAwaitingAck || dueStepMs === sentStepMs || isSuspended()) return;
-    const segments = getCurrentSegments(combo.segments, dueStepMs, dueStepMs - sentStepMs - 1);
+    // Only the segments that started after the last sent step.
+    const maxAgeMs = dueStepMs - sentStepMs - 1;
+    const segments = getCurrentSegments(combo.segments, dueStepMs, maxAgeMs);
     sentStepMs = dueStepMs;
     isAwaitingAck = true;
     client.sendCommand({ ...createSegmentsCommand(combo.id, segments, vehicle), merge: true }).then(

@@ -1,5 +1,5 @@
-import { assert, nat, property, string } from 'fast-check';
-import { createFileName, parseBackup } from '../../../src/domain/backup/backupFile';
+import { assert, nat, property } from 'fast-check';
+import { parseBackup } from '../../../src/domain/backup/backupFile';
 import { getErrorMessage } from '../../../src/domain/errors/appError';
 import BACKUP_V1 from '../../fixtures/backupV1.json';
 
@@ -88,25 +88,5 @@ describe('parseBackup', () => {
     ],
   ])('names the cause for %s', (_kind, content, expectedText) => {
     expect(getParseMessage(content)).toContain(expectedText);
-  });
-});
-
-describe('createFileName', () => {
-  it.each([
-    ['Night Drive', 'Prowlight-combo-Night-Drive.json'],
-    ['Café 夜 🌊', 'Prowlight-combo-Café-夜-🌊.json'],
-    ['../AC/DC: 100%?', 'Prowlight-combo-AC-DC-100.json'],
-    ['a\u202eb\nc', 'Prowlight-combo-a-b-c.json'],
-    ['...', 'Prowlight-combo.json'],
-  ])('turns %j into %s', (label, expectedName) => {
-    expect(createFileName('combo', label)).toBe(expectedName);
-  });
-
-  it('keeps no character that a path or a URI reserves', () => {
-    assert(
-      property(string({ unit: 'binary-ascii' }), (label) => {
-        expect(createFileName('combo', label)).toMatch(/^[A-Za-z0-9-]+\.json$/);
-      }),
-    );
   });
 });
