@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { advanceApp, closeSheet, dragSlider, openFromMenu, pressButton } from '../support/app';
-import { expectText, renderDevice } from '../support/device';
+import {
+  advanceApp,
+  closeSheet,
+  dragSlider,
+  expectText,
+  openFromMenu,
+  pressButton,
+} from '../support/app';
+import { renderDevice } from '../support/device';
 import { createBleLinkFixture } from '../support/link';
 import { getFrames } from '../support/services';
 

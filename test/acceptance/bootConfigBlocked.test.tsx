@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../support/app';
-import { expectText, renderDevice } from '../support/device';
+import { expectText, pressButton } from '../support/app';
+import { renderDevice } from '../support/device';
 import { connectController } from '../support/services';
 
 it('explains why a controller without bootSequence has no Write button', async () => {

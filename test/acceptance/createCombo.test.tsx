@@ -8,7 +8,7 @@ import {
 } from '../support/app';
 import { addSegment, openNewCombo } from '../support/editor';
 
-async function createNight() {
+async function createThreeSegmentCombo() {
   await openNewCombo();
   await enterText('Name', 'Night');
   for (const effectName of ['Aurora', 'Ember', 'Scanner']) await addSegment(effectName);
@@ -18,14 +18,14 @@ async function createNight() {
 it('lists a saved combo of 3 segments', async () => {
   await renderApp();
 
-  await createNight();
+  await createThreeSegmentCombo();
 
   expect(getButton('Night, 3 segments · 30 s')).toBeOnTheScreen();
 });
 
 it('still lists the combo after a restart', async () => {
   const harness = await renderApp();
-  await createNight();
+  await createThreeSegmentCombo();
 
   await restartApp(harness);
   await openFromMenu('Creator');

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../support/app';
 import { saveCombo } from '../support/services';
 
-async function askToDeleteNight() {
-  const harness = await renderApp(async (arranged) => {
-    const night = await saveCombo(arranged);
-    arranged.services.favorites.addFavorite(night);
-    await arranged.services.carSlots.assignSlot(1, night);
+async function openDeleteConfirmation() {
+  const harness = await renderApp(async (startedHarness) => {
+    const night = await saveCombo(startedHarness);
+    startedHarness.services.favorites.addFavorite(night);
+    await startedHarness.services.carSlots.assignSlot(1, night);
   });
   await pressButton(/^Night, 1 segment/);
   await pressButton('Delete');
@@ -14,14 +14,14 @@ async function askToDeleteNight() {
 }
 
 it('lists the favorite and the slot in the confirmation', async () => {
-  await askToDeleteNight();
+  await openDeleteConfirmation();
 
   expect(screen.getByText('Favorites')).toBeOnTheScreen();
   expect(screen.getByText('Car slot 2')).toBeOnTheScreen();
 });
 
 it('removes the combo from favorites and from its slot after the confirmation', async () => {
-  await askToDeleteNight();
+  await openDeleteConfirmation();
 
   await pressButton('Delete');
 
@@ -30,7 +30,7 @@ it('removes the combo from favorites and from its slot after the confirmation', 
 });
 
 it('keeps the combo when the confirmation is cancelled', async () => {
-  const { stores } = await askToDeleteNight();
+  const { stores } = await openDeleteConfirmation();
 
   await pressButton('Cancel');
 

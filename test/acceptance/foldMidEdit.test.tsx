@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { enterText, getButton, pressButton, renderApp, resizeApp } from '../support/app';
 import { addSegment, openNewCombo } from '../support/editor';
 
-async function editUnfolded() {
+async function editComboUnfolded() {
   await renderApp();
   await resizeApp(840);
   await openNewCombo();
@@ -11,14 +11,14 @@ async function editUnfolded() {
 }
 
 it('shows Home beside the editor while unfolded', async () => {
-  await editUnfolded();
+  await editComboUnfolded();
 
   expect(screen.getByText('Applied effect')).toBeOnTheScreen();
   expect(screen.getByText('Segments')).toBeOnTheScreen();
 });
 
 it('shows the editor alone, with its unsaved edits, after a fold', async () => {
-  await editUnfolded();
+  await editComboUnfolded();
 
   await resizeApp(390);
 
@@ -28,7 +28,7 @@ it('shows the editor alone, with its unsaved edits, after a fold', async () => {
 });
 
 it('keeps the open segment sheet and its values through a fold', async () => {
-  await editUnfolded();
+  await editComboUnfolded();
   await pressButton('Ember, All zones');
   await enterText('Duration', '42');
 

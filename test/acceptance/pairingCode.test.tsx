@@ -1,5 +1,5 @@
-import { enterText, getButton, pressButton } from '../support/app';
-import { expectText, renderConnectedDevice, submitCode } from '../support/device';
+import { enterText, expectText, getButton, pressButton } from '../support/app';
+import { renderConnectedDevice, submitCode } from '../support/device';
 import { getFrames } from '../support/services';
 
 it('disables Save for "12a45", and shows "Code set" after saving "123456"', async () => {

@@ -4,9 +4,9 @@ import { createPhoneTimedSegments } from '../support/factories';
 import { getFrames, saveCombo } from '../support/services';
 
 /** Plays for 6 s, which sends the start and one step, and then spends 10 s in the background. */
-async function playAndLeaveApp() {
-  const harness = await renderConnectedApp((arranged) =>
-    saveCombo(arranged, { segments: createPhoneTimedSegments() }),
+async function playComboAcrossBackground() {
+  const harness = await renderConnectedApp((startedHarness) =>
+    saveCombo(startedHarness, { segments: createPhoneTimedSegments() }),
   );
   await pressButton('Play Night');
   await advanceApp(6_000);
@@ -17,19 +17,19 @@ async function playAndLeaveApp() {
 }
 
 it('sends no step after the app goes to the background', async () => {
-  const { controller } = await playAndLeaveApp();
+  const { controller } = await playComboAcrossBackground();
 
   expect(getFrames(controller, 'apply')).toHaveLength(2);
 });
 
 it('shows the notice on return', async () => {
-  await playAndLeaveApp();
+  await playComboAcrossBackground();
 
   expect(screen.getByText('Combo paused; app must stay open')).toBeOnTheScreen();
 });
 
 it('continues from the paused position on Resume', async () => {
-  const { controller } = await playAndLeaveApp();
+  const { controller } = await playComboAcrossBackground();
 
   await pressButton('Resume');
   await advanceApp(4_000);

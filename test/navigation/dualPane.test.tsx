@@ -9,7 +9,8 @@ import {
   renderApp,
   resizeApp,
 } from '../support/app';
-import { addFavorites, openDetail } from '../support/library';
+import { openDetail } from '../support/library';
+import { addFavorites } from '../support/services';
 
 it('shows one pane at 600 pt', async () => {
   await renderApp();

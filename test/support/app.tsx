@@ -60,6 +60,10 @@ export function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
+export function expectText(text) {
+  expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
 export function pressControl(role, name) {
   // A handler's promise is not awaited, since it can depend on timers that the test advances later.
   return runInApp(() => void fireEvent.press(screen.getByRole(role, { name })));

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { enterText, openFromMenu, pressButton, renderApp, renderConnectedApp } from './app';
 
 export async function renderDevice(arrange = async () => {}, overrides = {}) {
@@ -21,8 +20,4 @@ export async function connectFromScan(name) {
 export async function submitCode(label, code, buttonName) {
   await enterText(label, code);
   await pressButton(buttonName);
-}
-
-export function expectText(text) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
 }

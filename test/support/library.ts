@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { openFromMenu, pressButton, pressControl } from './app';
-import { getItem } from './services';
 
 export async function openLibrary(tabName = 'Official') {
   await openFromMenu('Library');
@@ -16,8 +15,4 @@ export function getCardNames() {
   return screen
     .queryAllByLabelText(/^Favorite /)
     .map(({ props }) => props.accessibilityLabel.replace('Favorite ', ''));
-}
-
-export function addFavorites(harness, itemIds) {
-  for (const itemId of itemIds) harness.services.favorites.addFavorite(getItem(harness, itemId));
 }

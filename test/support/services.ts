@@ -6,11 +6,17 @@ import { createSegment } from './factories';
 import { advanceTimers } from './timers';
 
 /** Returns a harness: the real `services`, their `stores`, and every stand-in behind them. */
-export async function startServices(overrides = {}) {
+export function createHarness(overrides = {}) {
   const standIns = { ...createStandIns(overrides.controllers), ...overrides };
   const services = createServices(standIns);
-  await advanceTimers();
   return { ...standIns, services, stores: services.stores, controller: standIns.controllers.full };
+}
+
+/** Resolves with a harness whose stores have loaded. */
+export async function startServices(overrides) {
+  const harness = createHarness(overrides);
+  await advanceTimers();
+  return harness;
 }
 
 export async function connectController(harness, controller = harness.controller) {
@@ -24,17 +30,27 @@ export async function startConnectedServices(overrides = {}) {
   return harness;
 }
 
-/** Ends the process of `harness` and starts another with its stored values and its controllers. */
-export async function restartServices(harness, overrides = {}) {
+/** Ends the process of `harness`, and resolves with a copy of its storage. */
+export async function stopServices(harness) {
   await advanceTimers();
   const storage = createFakeStorage(harness.storage.values);
   harness.lifecycle.setForeground(false);
   harness.link.dropLink();
+  return storage;
+}
+
+/** Starts another process with the stored values and the controllers of `harness`. */
+export async function restartServices(harness, overrides = {}) {
+  const storage = await stopServices(harness);
   return startServices({ storage, controllers: harness.controllers, ...overrides });
 }
 
 export function getItem(harness, itemId) {
   return harness.stores.catalog.getState().get(itemId);
+}
+
+export function addFavorites(harness, itemIds) {
+  for (const itemId of itemIds) harness.services.favorites.addFavorite(getItem(harness, itemId));
 }
 
 /** Saves a combo and returns its library item. */
@@ -47,4 +63,8 @@ export async function saveCombo(harness, { name = 'Night', segments = [createSeg
 
 export function getFrames(controller, op) {
   return controller.receivedFrames.filter((frame) => frame.op === op);
+}
+
+export function getOps(controller) {
+  return controller.receivedFrames.map(({ op }) => op);
 }

@@ -1,4 +1,4 @@
-import { assert, nat, property } from 'fast-check';
+import * as fc from 'fast-check';
 import { parseBackup } from '../../../src/domain/backup/backupFile';
 import { getErrorMessage } from '../../../src/domain/errors/appError';
 import BACKUP_V1 from '../../fixtures/backupV1.json';
@@ -44,8 +44,8 @@ describe('parseBackup', () => {
 
   it('reports a file that is truncated at any byte', () => {
     const bytes = Buffer.from(TEXT);
-    assert(
-      property(nat(bytes.length - 1), (length) => {
+    fc.assert(
+      fc.property(fc.nat(bytes.length - 1), (length) => {
         expect(getParseMessage(bytes.subarray(0, length))).toContain('cut off');
       }),
       { examples: [[0], [bytes.indexOf('🌊') + 2]] },

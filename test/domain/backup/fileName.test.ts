@@ -1,4 +1,4 @@
-import { assert, property, string } from 'fast-check';
+import * as fc from 'fast-check';
 import { createFileName } from '../../../src/domain/backup/fileName';
 
 describe('createFileName', () => {
@@ -13,8 +13,8 @@ describe('createFileName', () => {
   });
 
   it('keeps no character that a path or a URI reserves', () => {
-    assert(
-      property(string({ unit: 'binary-ascii' }), (label) => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary-ascii' }), (label) => {
         expect(createFileName('combo', label)).toMatch(/^[A-Za-z0-9-]+\.json$/);
       }),
     );

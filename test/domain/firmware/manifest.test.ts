@@ -9,13 +9,13 @@ const MANIFEST = {
   sizeBytes: 8 * 1024 * 1024,
 };
 
-function parseWith(overrides) {
+function parseEditedManifest(overrides) {
   return parseManifest(JSON.stringify({ ...MANIFEST, ...overrides }), 'pl-200');
 }
 
 describe('parseManifest', () => {
   it('accepts an image of exactly 8 MiB, and ignores unknown keys', () => {
-    expect(parseWith({ channel: 'beta' })).toEqual(MANIFEST);
+    expect(parseEditedManifest({ channel: 'beta' })).toEqual(MANIFEST);
   });
 
   it.each([
@@ -27,7 +27,7 @@ describe('parseManifest', () => {
     ['a short hash', { sha256: 'ab' }, 'manifest_invalid'],
     ['a partial version', { version: '2.2' }, 'manifest_invalid'],
   ])('refuses %s', (_name, overrides, code) => {
-    expect(() => parseWith(overrides)).toThrow(expect.objectContaining({ code }));
+    expect(() => parseEditedManifest(overrides)).toThrow(expect.objectContaining({ code }));
   });
 
   it('refuses the HTML of a captive portal', () => {

@@ -4,16 +4,9 @@ import {
   getTotalLedCount,
   getZoneRanges,
 } from '../../../src/domain/vehicle/ledRange';
-import { zoneIdSchema } from '../../../src/domain/vehicle/zone';
+import { installedZonesArbitrary } from '../../support/arbitraries';
 
-const zoneArbitrary = fc.record({
-  id: fc.constantFrom(...zoneIdSchema.options),
-  ledCount: fc.integer({ min: 1, max: 300 }),
-  reversed: fc.boolean(),
-});
-const vehicleArbitrary = fc.record({
-  zones: fc.uniqueArray(zoneArbitrary, { minLength: 1, maxLength: 6, selector: ({ id }) => id }),
-});
+const vehicleArbitrary = fc.record({ zones: installedZonesArbitrary });
 
 describe('getZoneRanges', () => {
   it('covers every LED exactly once, with no overlap and no gap', () => {

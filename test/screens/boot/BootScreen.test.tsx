@@ -1,6 +1,7 @@
 import {
   advanceApp,
   enterText,
+  expectText,
   getButton,
   openFromMenu,
   pressButton,
@@ -10,7 +11,7 @@ import {
   runInApp,
 } from '../../support/app';
 import { selectBootSequence, writeBootSequence } from '../../support/boot';
-import { expectText, renderConnectedDevice } from '../../support/device';
+import { renderConnectedDevice } from '../../support/device';
 import { createPhoneTimedSegments, createVehicle } from '../../support/factories';
 import { connectController, getFrames, saveCombo } from '../../support/services';
 

@@ -156,7 +156,7 @@ describe('adjustments', () => {
     return harness;
   }
 
-  it('forgets an adjustment that was only looked at', async () => {
+  it('discards an unapplied adjustment when the sheet closes', async () => {
     const harness = await adjustAurora();
 
     await closeSheet();

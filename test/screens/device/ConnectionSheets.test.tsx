@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { TEST_PAIRING_CODE } from '../../../dev/simulator/controllers';
 import { ACK_TIMEOUT_MS } from '../../../src/services/connection/transmission';
-import { advanceApp, closeSheet, enterText, getButton } from '../../support/app';
-import { connectFromScan, expectText, renderDevice, submitCode } from '../../support/device';
+import { advanceApp, closeSheet, enterText, expectText, getButton } from '../../support/app';
+import { connectFromScan, renderDevice, submitCode } from '../../support/device';
 
 async function renderPrompt() {
   const harness = await renderDevice();

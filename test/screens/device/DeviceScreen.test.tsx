@@ -2,17 +2,13 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceApp,
   enterText,
+  expectText,
   getButton,
   pressButton,
   pressControl,
   runInApp,
 } from '../../support/app';
-import {
-  connectFromScan,
-  expectText,
-  renderConnectedDevice,
-  renderDevice,
-} from '../../support/device';
+import { connectFromScan, renderConnectedDevice, renderDevice } from '../../support/device';
 import { createVehicle } from '../../support/factories';
 import { connectController } from '../../support/services';
 

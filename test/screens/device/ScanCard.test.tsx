@@ -4,8 +4,8 @@ import { createSimulatedController } from '../../../dev/simulator/controllers';
 import { createStandIns } from '../../../dev/standIns/createStandIns';
 import { AppError } from '../../../src/domain/errors/appError';
 import { CONNECT_TIMEOUT_MS, SCAN_TIMEOUT_MS } from '../../../src/ports/controllerLink';
-import { advanceApp, getButton, pressButton, runInApp } from '../../support/app';
-import { connectFromScan, expectText, renderDevice } from '../../support/device';
+import { advanceApp, expectText, getButton, pressButton, runInApp } from '../../support/app';
+import { connectFromScan, renderDevice } from '../../support/device';
 
 async function renderScan(arrange, overrides) {
   const harness = await renderDevice(arrange, overrides);

@@ -169,7 +169,7 @@ describe('timeline', () => {
 });
 
 describe('unsaved edits', () => {
-  it('leaves without a question when nothing changed', async () => {
+  it('closes without a confirmation when nothing changed', async () => {
     await openNight();
     await pressButton(/^Static Blue,/);
     await pressButton('Done');

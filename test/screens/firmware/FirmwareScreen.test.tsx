@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceApp,
+  expectText,
   getButton,
   openFromMenu,
   pressButton,
   renderConnectedApp,
   runInApp,
 } from '../../support/app';
-import { CHECK_MS, expectText, openFirmware, UPDATE_MS } from './harness';
+import { CHECK_MS, openFirmware, UPDATE_MS } from './harness';
 
 it('makes no request outside the Firmware screen', async () => {
   const { firmwareSource } = await renderConnectedApp();

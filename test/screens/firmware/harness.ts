@@ -30,10 +30,6 @@ export async function openHalfTransfer() {
   return harness;
 }
 
-export function expectText(text) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
-}
-
 export function getStepLabels() {
   return screen.getAllByRole('listitem').map(({ props }) => props['aria-label']);
 }

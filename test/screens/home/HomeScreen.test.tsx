@@ -11,8 +11,7 @@ import {
   runInApp,
 } from '../../support/app';
 import { createPhoneTimedSegments } from '../../support/factories';
-import { addFavorites } from '../../support/library';
-import { getFrames, getItem, saveCombo } from '../../support/services';
+import { addFavorites, getFrames, getItem, saveCombo } from '../../support/services';
 
 const addThreeFavorites = (harness) => addFavorites(harness, ['e_aurora', 'e_ember', 'e_welcome']);
 const applyEmber = (harness) => harness.services.lighting.applyItem(getItem(harness, 'e_ember'));

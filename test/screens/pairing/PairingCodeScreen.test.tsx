@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ACK_TIMEOUT_MS } from '../../../src/services/connection/transmission';
-import { advanceApp, enterText, getButton, pressButton } from '../../support/app';
-import { expectText, renderConnectedDevice, submitCode } from '../../support/device';
+import { advanceApp, enterText, expectText, getButton, pressButton } from '../../support/app';
+import { renderConnectedDevice, submitCode } from '../../support/device';
 import { getFrames } from '../../support/services';
 
 const CURRENT_CODE = '123456';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { captureAll, SWIFT_SOURCE } from '../../native/nativeSources';
-import { addFavorites, getSnapshot } from '../../services/lightActions/harness';
+import { getSnapshot } from '../../services/lightActions/harness';
 import {
   advanceApp,
   getButton,
@@ -11,7 +11,7 @@ import {
   renderApp,
   runInApp,
 } from '../../support/app';
-import { connectController, getFrames, getItem } from '../../support/services';
+import { addFavorites, connectController, getFrames, getItem } from '../../support/services';
 
 async function renderShortcuts(arrange) {
   const harness = await renderApp(arrange);
@@ -24,7 +24,7 @@ function renderBoundShortcuts() {
   return renderShortcuts(async (harness) => {
     await connectController(harness);
     harness.services.connection.bindController(harness.controller.id);
-    addFavorites(harness, 'e_aurora');
+    addFavorites(harness, ['e_aurora']);
     await harness.services.carSlots.assignSlot(0, getItem(harness, 'e_ember'));
     await harness.services.lighting.setPower(true);
     await harness.services.lighting.setBrightness(50);
@@ -139,7 +139,7 @@ it('shows the car steps of this platform', async () => {
 it('gives the reason in place of the phrase of a favorite that cannot run', async () => {
   await renderShortcuts((harness) => {
     const items = [...harness.stores.catalog.getState().values()];
-    addFavorites(harness, items.find(({ bootOnly }) => bootOnly).id);
+    addFavorites(harness, [items.find(({ bootOnly }) => bootOnly).id]);
   });
 
   expect(getButton(/^Try .*Boot-only effects play only at start-up$/)).toBeOnTheScreen();

@@ -2,7 +2,12 @@ import { MAX_BACKUP_SIZE_BYTES } from '../../../src/domain/backup/backupLimits';
 import { getErrorMessage } from '../../../src/domain/errors/appError';
 import BACKUP_V1 from '../../fixtures/backupV1.json';
 import { createSegment, createVehicle } from '../../support/factories';
-import { getItem, startConnectedServices, startServices } from '../../support/services';
+import {
+  addFavorites,
+  getItem,
+  startConnectedServices,
+  startServices,
+} from '../../support/services';
 import { captureError } from '../../support/timers';
 import {
   EMPTY_LISTS,
@@ -63,8 +68,7 @@ describe.each([
 describe('merging', () => {
   it('appends favorites after the owner’s, without duplicates', async () => {
     const harness = await startServices();
-    harness.services.favorites.addFavorite(getItem(harness, 'e_orchid'));
-    harness.services.favorites.addFavorite(getItem(harness, 'e_aurora'));
+    addFavorites(harness, ['e_orchid', 'e_aurora']);
     await importFile(harness, BACKUP_V1);
     const ids = getLibrary(harness).favorites.map(({ effectRef }) => effectRef.id);
     expect(ids).toEqual(['e_orchid', 'e_aurora', COMBO.id, EFFECT.id]);

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { BUILT_IN_EFFECTS } from '../../../src/data/effects/builtInEffects';
 import { layoutIdSchema } from '../../../src/domain/vehicle/vehicleProfile';
 import { zoneIdSchema } from '../../../src/domain/vehicle/zone';
+import { installedZonesArbitrary } from '../../support/arbitraries';
 import { restartServices, saveCombo, startServices } from '../../support/services';
 import { EMPTY_LISTS, exportText, getLibrary, importFile } from './harness';
 
@@ -28,11 +29,6 @@ const segment = fc.record({
   durationSec: createInteger(1, 600),
   overrides,
 });
-const zone = fc.record({
-  id: fc.constantFrom(...zoneIdSchema.options),
-  ledCount: createInteger(1, 300),
-  reversed: fc.boolean(),
-});
 const library = fc.record({
   effects: createList(fc.record({ index: fc.nat(BUILT_IN_EFFECTS.length - 1), overrides, name })),
   adjustments: createList(fc.record({ itemIndex, overrides })),
@@ -42,7 +38,7 @@ const library = fc.record({
   vehicle: fc.record({
     model: name,
     layoutId: fc.constantFrom(...layoutIdSchema.options),
-    zones: fc.uniqueArray(zone, { selector: ({ id }) => id, minLength: 1, maxLength: 6 }),
+    zones: installedZonesArbitrary,
   }),
 });
 

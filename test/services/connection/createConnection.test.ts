@@ -3,6 +3,7 @@ import { createVehicle } from '../../support/factories';
 import {
   connectController,
   getFrames,
+  getOps,
   startConnectedServices,
   startServices,
 } from '../../support/services';
@@ -12,7 +13,7 @@ describe('connecting', () => {
   it('sends only caps and state', async () => {
     const { controller } = await startConnectedServices();
 
-    expect(controller.receivedFrames.map(({ op }) => op)).toEqual(['caps', 'state']);
+    expect(getOps(controller)).toEqual(['caps', 'state']);
   });
 
   it('reads the state that another phone left', async () => {

@@ -6,11 +6,11 @@ import {
 } from '../../support/services';
 import { advanceTimers, captureError } from '../../support/timers';
 
-function getState({ stores }) {
+function getConnectionState({ stores }) {
   return stores.connection.getState().state;
 }
 
-it('does not touch Bluetooth at a first launch', async () => {
+it('neither reads nor requests Bluetooth access at a first launch', async () => {
   const bluetoothAccess = { getStatus: jest.fn(), requestAccess: jest.fn(), onStatusChange() {} };
 
   await startServices({ bluetoothAccess });
@@ -22,7 +22,7 @@ it('does not touch Bluetooth at a first launch', async () => {
 it('reconnects at launch without a permission request', async () => {
   const harness = await restartServices(await startConnectedServices());
 
-  expect(getState(harness)).toBe('connected');
+  expect(getConnectionState(harness)).toBe('connected');
   expect(harness.bluetoothAccess.getRequestCount()).toBe(0);
 });
 
@@ -64,7 +64,7 @@ it('makes no attempt in the background', async () => {
   harness.link.dropLink();
   await advanceTimers(60_000);
 
-  expect(getState(harness)).toBe('disconnected');
+  expect(getConnectionState(harness)).toBe('disconnected');
 });
 
 it('reconnects on return to the foreground', async () => {
@@ -75,7 +75,7 @@ it('reconnects on return to the foreground', async () => {
   harness.lifecycle.setForeground(true);
   await advanceTimers();
 
-  expect(getState(harness)).toBe('connected');
+  expect(getConnectionState(harness)).toBe('connected');
 });
 
 it('reconnects as soon as Bluetooth comes on', async () => {
@@ -86,7 +86,7 @@ it('reconnects as soon as Bluetooth comes on', async () => {
   harness.bluetoothAccess.setStatus('ready');
   await advanceTimers();
 
-  expect(getState(harness)).toBe('connected');
+  expect(getConnectionState(harness)).toBe('connected');
 });
 
 it.each(['disconnectController', 'forgetController', 'cancelConnection'])(
@@ -97,7 +97,7 @@ it.each(['disconnectController', 'forgetController', 'cancelConnection'])(
     await harness.services.connection[method](harness.controller.id);
     await advanceTimers(60_000);
 
-    expect(getState(harness)).toBe('disconnected');
+    expect(getConnectionState(harness)).toBe('disconnected');
   },
 );
 

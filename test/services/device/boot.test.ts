@@ -3,7 +3,7 @@ import { resolveBootSelection } from '../../../src/domain/boot/bootSelection';
 import { getBootStatus } from '../../../src/domain/boot/bootStatus';
 import { ACK_TIMEOUT_MS } from '../../../src/services/connection/transmission';
 import { selectBootSequence, writeBootSequence } from '../../support/boot';
-import { createSegment, createVehicle } from '../../support/factories';
+import { createSegment, createSegments, createVehicle } from '../../support/factories';
 import {
   connectController,
   getFrames,
@@ -19,13 +19,9 @@ function getStatus({ stores }) {
   return getBootStatus(config, selection, stores.vehicle.getState());
 }
 
-function createSegments(count) {
-  return Array.from({ length: count }, () => createSegment());
-}
-
 async function startWithWrittenCombo() {
   const harness = await startConnectedServices();
-  await harness.services.settings.setVehicle(createVehicle({ grille: 60 }));
+  harness.services.settings.setVehicle(createVehicle({ grille: 60 }));
   const item = await saveCombo(harness, { segments: createSegments(4) });
   await writeBootSequence(harness, item.id, null);
   return { ...harness, item };
@@ -44,7 +40,7 @@ async function expectRejection(write, reason) {
 describe('writing', () => {
   it('stores a boot effect and its follow-on effect on every zone', async () => {
     const harness = await startConnectedServices();
-    await harness.services.settings.setVehicle(createVehicle({ grille: 60, underglow: 40 }));
+    harness.services.settings.setVehicle(createVehicle({ grille: 60, underglow: 40 }));
 
     await writeBootSequence(harness, 'e_welcome', 'e_static_blue');
 
@@ -140,7 +136,7 @@ describe('a written sequence', () => {
   ])('on the grille is %s with the zones %j', async (expectedStatus, ledCounts) => {
     const harness = await startWithWrittenCombo();
 
-    await harness.services.settings.setVehicle(createVehicle(ledCounts));
+    harness.services.settings.setVehicle(createVehicle(ledCounts));
 
     expect(getStatus(harness)).toBe(expectedStatus);
   });

@@ -2,7 +2,7 @@ import { createSimulatedBleLink } from '../../../dev/simulator/ble/simulatedBleL
 import { createSimulatedControllers } from '../../../dev/simulator/controllers';
 import { onFrameReceived } from '../../../dev/simulator/firmwareLink';
 import { advanceUntilSettled } from '../../support/link';
-import { connectController, startServices } from '../../support/services';
+import { connectController, getOps, startServices } from '../../support/services';
 
 /** Eleven chunks, the last of them partial. */
 export const IMAGE_BYTES = 10_500;
@@ -50,7 +50,7 @@ export async function runUpdateUntil(harness, expectedState) {
 }
 
 export function getFirmwareOps({ controller }) {
-  return controller.receivedFrames.map(({ op }) => op).filter((op) => op.startsWith('fw_'));
+  return getOps(controller).filter((op) => op.startsWith('fw_'));
 }
 
 /** Calls `listener` when the controller receives its `fw_*` frame of `frameIndex`. */

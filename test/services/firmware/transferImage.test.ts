@@ -1,4 +1,4 @@
-import { assert, asyncProperty, integer, nat } from 'fast-check';
+import * as fc from 'fast-check';
 import { LINK_PROFILES } from '../../../dev/simulator/ble/linkProfiles';
 import { generateImage } from '../../../dev/standIns/fakeFirmwareSource';
 import { recordEvents } from '../../support/link';
@@ -118,9 +118,9 @@ it('estimates the remaining time from the acknowledged rate', async () => {
 });
 
 it('keeps the old firmware wherever the link drops, and a retry delivers identical bytes', async () => {
-  const property = asyncProperty(
-    integer({ min: 1, max: 12 * 1024 }),
-    nat(),
+  const property = fc.asyncProperty(
+    fc.integer({ min: 1, max: 12 * 1024 }),
+    fc.nat(),
     async (imageSizeBytes, frameSeed) => {
       jest.clearAllTimers();
       const harness = await startFirmwareServices({ imageSizeBytes });
@@ -137,5 +137,5 @@ it('keeps the old firmware wherever the link drops, and a retry delivers identic
     },
   );
 
-  await assert(property, { numRuns: 50 });
+  await fc.assert(property, { numRuns: 50 });
 });

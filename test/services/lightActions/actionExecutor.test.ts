@@ -1,12 +1,13 @@
-import { createPhoneTimedSegments, createSegment } from '../../support/factories';
+import { createPhoneTimedSegments, createSegments } from '../../support/factories';
 import {
+  addFavorites,
   connectController,
   getFrames,
   getItem,
   saveCombo,
   startConnectedServices,
 } from '../../support/services';
-import { addFavorites, runAction, startBoundServices, startColdServices } from './harness';
+import { runAction, startBoundServices, startColdServices } from './harness';
 
 const ON = { kind: 'on' };
 const SLOT_3 = { kind: 'slot', index: 2 };
@@ -15,8 +16,8 @@ function createFailure(message) {
   return { status: 'failure', message };
 }
 
-function disableCarDisplay({ stores }) {
-  stores.settings.update((settings) => ({ ...settings, isCarDisplayEnabled: false }));
+function disableCarDisplay({ services }) {
+  services.settings.updateSettings({ isCarDisplayEnabled: false });
 }
 
 function startFirmwareJob({ stores, controller }) {
@@ -31,7 +32,7 @@ function startFirmwareJob({ stores, controller }) {
   }));
 }
 
-describe('failures, each ahead of the next', () => {
+describe('failures, in order of precedence', () => {
   it('reports "No controller bound", even while one is connected', async () => {
     const harness = await startConnectedServices();
     disableCarDisplay(harness);
@@ -75,7 +76,7 @@ describe('failures, each ahead of the next', () => {
 
   it('reports why a slot is ineligible on the bound controller, not the connected one', async () => {
     const harness = await startBoundServices();
-    const combo = await saveCombo(harness, { segments: Array(5).fill(createSegment()) });
+    const combo = await saveCombo(harness, { segments: createSegments(5) });
     await harness.services.carSlots.assignSlot(2, combo);
     await connectController(harness, harness.controllers.old);
     harness.services.connection.bindController(harness.controllers.old.id);
@@ -178,7 +179,7 @@ describe('successes', () => {
     [{ kind: 'namedFavorite', id: 'e_static_blue' }, 'e_static_blue'],
   ])('resolves %j to %s after the favorites are reordered', async (action, expectedId) => {
     const harness = await startBoundServices();
-    addFavorites(harness, 'e_static_blue', 'e_static_red');
+    addFavorites(harness, ['e_static_blue', 'e_static_red']);
     harness.services.favorites.moveFavorite('e_static_red', 'e_static_blue');
 
     await runAction(harness, action);
@@ -199,7 +200,9 @@ describe('a phone-timed favorite', () => {
 
   async function startWithPhoneTimedFavorite() {
     const harness = await startBoundServices();
-    addFavorites(harness, (await saveCombo(harness, { segments: createPhoneTimedSegments() })).id);
+    addFavorites(harness, [
+      (await saveCombo(harness, { segments: createPhoneTimedSegments() })).id,
+    ]);
     return startColdServices(harness);
   }
 

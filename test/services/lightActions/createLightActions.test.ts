@@ -1,25 +1,15 @@
 import { patchController } from '../../../src/domain/controller/controller';
 import { ACTION_TIMEOUT_MS } from '../../../src/domain/lightActions/lightAction';
 import { createVehicle } from '../../support/factories';
-import { connectController, getFrames } from '../../support/services';
+import { addFavorites, connectController, getFrames, getOps } from '../../support/services';
 import { advanceTimers } from '../../support/timers';
-import {
-  addFavorites,
-  launchInBackground,
-  runAction,
-  startBoundServices,
-  startColdServices,
-} from './harness';
+import { launchInBackground, runAction, startBoundServices, startColdServices } from './harness';
 
 const ON = { kind: 'on' };
 
-function getOps(controller) {
-  return controller.receivedFrames.map(({ op }) => op);
-}
-
 it('runs an action that arrives before storage has loaded', async () => {
   const previousHarness = await startBoundServices();
-  addFavorites(previousHarness, 'e_static_blue');
+  addFavorites(previousHarness, ['e_static_blue']);
   const harness = await launchInBackground(previousHarness);
   setTimeout(harness.finishLoading, 2_000);
 
@@ -54,7 +44,7 @@ it('steps from the brightness of an app command that is still in flight', async 
 
 it('switches to the bound controller and uses its vehicle profile', async () => {
   const harness = await startBoundServices();
-  addFavorites(harness, 'e_static_blue');
+  addFavorites(harness, ['e_static_blue']);
   await connectController(harness, harness.controllers.old);
   harness.stores.controllers.update((controllers) =>
     patchController(controllers, harness.controller.id, { vehicle: createVehicle({ grille: 17 }) }),

@@ -1,13 +1,13 @@
 import { createPhoneTimedSegments } from '../../support/factories';
-import { connectController, getItem, saveCombo, startServices } from '../../support/services';
-import { advanceTimers } from '../../support/timers';
 import {
   addFavorites,
-  getSnapshot,
-  launchInBackground,
-  runAction,
-  startBoundServices,
-} from './harness';
+  connectController,
+  getItem,
+  saveCombo,
+  startServices,
+} from '../../support/services';
+import { advanceTimers } from '../../support/timers';
+import { getSnapshot, launchInBackground, runAction, startBoundServices } from './harness';
 
 const EMPTY_SLOT = { kind: 'slot', index: 2 };
 
@@ -34,7 +34,7 @@ describe('content', () => {
 
   it('shows the acknowledged lights and marks the applied favorite', async () => {
     const harness = await startBoundServices();
-    addFavorites(harness, 'e_static_red', 'e_static_blue');
+    addFavorites(harness, ['e_static_red', 'e_static_blue']);
     await harness.services.lighting.applyItem(getItem(harness, 'e_static_blue'));
     await harness.services.lighting.setBrightness(65);
 
@@ -62,7 +62,7 @@ describe('content', () => {
 
   it('gives a single colour the two stops that an Android gradient needs', async () => {
     const harness = await startBoundServices();
-    addFavorites(harness, 'e_static_blue');
+    addFavorites(harness, ['e_static_blue']);
 
     const { colours } = (await waitForSnapshot(harness)).favorites[0];
 
@@ -72,7 +72,7 @@ describe('content', () => {
   it('marks a phone-timed favorite as opening the app', async () => {
     const harness = await startBoundServices();
     const combo = await saveCombo(harness, { segments: createPhoneTimedSegments() });
-    addFavorites(harness, 'e_static_blue', combo.id);
+    addFavorites(harness, ['e_static_blue', combo.id]);
 
     const { favorites } = await waitForSnapshot(harness);
 
@@ -81,7 +81,7 @@ describe('content', () => {
 
   it('names a shortcut for each control, filled slot and favorite', async () => {
     const harness = await startBoundServices();
-    addFavorites(harness, 'e_static_blue');
+    addFavorites(harness, ['e_static_blue']);
     await harness.services.carSlots.assignSlot(3, getItem(harness, 'e_static_red'));
 
     expect((await waitForSnapshot(harness)).shortcuts).toEqual([
@@ -126,7 +126,7 @@ describe('timing', () => {
 
   it('publishes a pending change at once when the app enters the background', async () => {
     const harness = await startBoundServices();
-    addFavorites(harness, 'e_static_blue');
+    addFavorites(harness, ['e_static_blue']);
 
     harness.lifecycle.setForeground(false);
 
@@ -142,10 +142,10 @@ describe('timing', () => {
     expect(getSnapshot(harness)).toMatchObject({ statusText: 'Off · 40%', isOn: false });
   });
 
-  it('reports a failed publication and repeats it at the next opportunity', async () => {
+  it('reports a failed publication and retries it at the next change', async () => {
     const harness = await startBoundServices();
     jest.spyOn(harness.lightActionHost, 'publishSnapshot').mockRejectedValueOnce(new Error('I/O'));
-    addFavorites(harness, 'e_static_blue');
+    addFavorites(harness, ['e_static_blue']);
     await waitForSnapshot(harness);
 
     harness.lifecycle.setForeground(false);

@@ -8,7 +8,7 @@ const SEGMENT_COUNTS = [9, 10, 5, 2];
 
 export const COMBO_COUNT = SEGMENT_COUNTS.length;
 
-function createSegments(segmentCount) {
+function createVariedSegments(segmentCount) {
   return Array.from({ length: segmentCount }, (_, index) =>
     createSegment({
       effectId: EFFECT_IDS[index % EFFECT_IDS.length],
@@ -78,7 +78,7 @@ export async function startSystem() {
   const harness = await startConnectedServices();
   const comboItems = [];
   for (const segmentCount of SEGMENT_COUNTS) {
-    comboItems.push(await saveCombo(harness, { segments: createSegments(segmentCount) }));
+    comboItems.push(await saveCombo(harness, { segments: createVariedSegments(segmentCount) }));
   }
   return {
     ...harness,

@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { advanceApp, getButton, pressButton, runInApp } from '../../../support/app';
+import { advanceApp, expectText, getButton, pressButton, runInApp } from '../../../support/app';
 import { connectController } from '../../../support/services';
-import {
-  expectText,
-  getStepLabels,
-  openFirmware,
-  openHalfTransfer,
-  startUpdate,
-  UPDATE_MS,
-} from '../harness';
+import { getStepLabels, openFirmware, openHalfTransfer, startUpdate, UPDATE_MS } from '../harness';
 
 async function returnToHome() {
   await pressButton('Back');
