@@ -56,10 +56,15 @@ describe.each(FIXTURE_KEYS)('%s', (key) => {
     expect((await openStores(storage)).stores[name].getState()).toEqual(data);
   });
 
-  it('copies a corrupt value to a recovery key, and reports it once', async () => {
+  it('reports a corrupt value once', async () => {
     const { storage, errorCodes } = await openStore(corruptText);
     expect(errorCodes).toEqual(['stored_value_damaged']);
     expect((await openStores(storage)).errorCodes).toEqual([]);
+  });
+
+  it('copies a corrupt value to a recovery key', async () => {
+    const { storage } = await openStore(corruptText);
+
     expect(getRecoveredTexts(storage)).toEqual([corruptText]);
   });
 
@@ -106,11 +111,17 @@ describe.each(FIXTURE_KEYS)('%s', (key) => {
     expect(store.getState()).toEqual(data);
   });
 
-  it('keeps and reports an update whose write fails, and stores it with the next one', async () => {
-    const { store, storage, reportError } = await openStore(null, 'write');
+  it('reports an update whose write fails', async () => {
+    const { store, reportError } = await openStore(null, 'write');
     store.update(() => data);
     await advanceTimers();
     expect(reportError.mock.calls).toMatchObject([[{ code: 'save_failed' }]]);
+  });
+
+  it('stores an update whose write failed with the next write', async () => {
+    const { store, storage } = await openStore(null, 'write');
+    store.update(() => data);
+    await advanceTimers();
 
     storage.setFault('write', null);
     await store.save((value) => value);

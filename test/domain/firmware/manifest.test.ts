@@ -14,7 +14,11 @@ function parseEditedManifest(overrides) {
 }
 
 describe('parseManifest', () => {
-  it('accepts an image of exactly 8 MiB, and ignores unknown keys', () => {
+  it('accepts an image of exactly 8 MiB', () => {
+    expect(parseEditedManifest({ sizeBytes: 8_388_608 }).sizeBytes).toBe(8_388_608);
+  });
+
+  it('ignores unknown keys', () => {
     expect(parseEditedManifest({ channel: 'beta' })).toEqual(MANIFEST);
   });
 

@@ -18,17 +18,25 @@ function fillFirstSlot(harness) {
   return harness.services.carSlots.assignSlot(0, getItem(harness, 'e_orchid'));
 }
 
-it('says what a file will add, and adds nothing on Cancel', async () => {
-  const harness = await openFile(BACKUP_V1);
+it('lists what a file will add', async () => {
+  await openFile(BACKUP_V1);
   expect(screen.getByText('2 combos')).toBeOnTheScreen();
   expect(screen.getByText('Harbour Lights, Show Day')).toBeOnTheScreen();
+});
+
+it('adds nothing on Cancel', async () => {
+  const harness = await openFile(BACKUP_V1);
   await pressButton('Cancel');
   expect(getLibrary(harness).combos).toEqual([]);
 });
 
-it('names a conflict and keeps the owner’s record by default', async () => {
-  const harness = await openFile(BACKUP_V1, fillFirstSlot);
+it('names a conflict', async () => {
+  await openFile(BACKUP_V1, fillFirstSlot);
   expect(screen.getByText('Ember for slot 1')).toBeOnTheScreen();
+});
+
+it('keeps the owner’s record of a conflict by default', async () => {
+  const harness = await openFile(BACKUP_V1, fillFirstSlot);
   await pressButton('Import');
   expect(getLibrary(harness).carSlots[0].ref.id).toBe('e_orchid');
 });
@@ -53,9 +61,13 @@ it('warns of dangling references before the import', async () => {
   expect(screen.getByText('2 items left out')).toBeOnTheScreen();
 });
 
-it('names the cause of a refused file and links to the article', async () => {
+it('names the cause of a refused file', async () => {
   await openFile(JSON.stringify(BACKUP_V1).slice(0, 100));
   expect(screen.getByText(/cut off/)).toBeOnTheScreen();
+});
+
+it('links a refused file to its help article', async () => {
+  await openFile('Shopping list');
   await pressButton('Get help');
   expect(screen.getByRole('heading', { name: 'Backups and saved data' })).toBeOnTheScreen();
 });

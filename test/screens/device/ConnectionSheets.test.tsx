@@ -23,7 +23,7 @@ it('connects with the right code', async () => {
   expectText('Bind Family car?');
 });
 
-it('counts a wrong code once when its ack is lost, and clears the field', async () => {
+it('counts a wrong code once when its ack is lost', async () => {
   const { controllers } = await renderPrompt();
   controllers.coded.setFault('auth', { kind: 'dropAck', count: 1 });
 
@@ -31,6 +31,13 @@ it('counts a wrong code once when its ack is lost, and clears the field', async 
   await advanceApp(ACK_TIMEOUT_MS);
 
   expectText('Wrong code. 4 attempts left.');
+});
+
+it('clears the field after a wrong code', async () => {
+  await renderPrompt();
+
+  await submitWrongCode();
+
   expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue('');
 });
 

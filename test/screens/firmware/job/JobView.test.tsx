@@ -62,17 +62,24 @@ describe('a controller that does not return', () => {
   });
 });
 
-it('names the step and the cause of a failure, and completes on Retry', async () => {
-  const { link } = await openHalfTransfer();
-  await runInApp(link.dropLink);
-  await advanceApp(UPDATE_MS);
-  expectText('Update stopped at Transfer');
-  expectText('The connection to the controller was lost');
+describe('a link loss during the transfer', () => {
+  beforeEach(async () => {
+    const { link } = await openHalfTransfer();
+    await runInApp(link.dropLink);
+    await advanceApp(UPDATE_MS);
+  });
 
-  await startUpdate('Retry');
-  await advanceApp(UPDATE_MS);
+  it('names the step and the cause', () => {
+    expectText('Update stopped at Transfer');
+    expectText('The connection to the controller was lost');
+  });
 
-  expectText('Update complete');
+  it('completes on Retry', async () => {
+    await startUpdate('Retry');
+    await advanceApp(UPDATE_MS);
+
+    expectText('Update complete');
+  });
 });
 
 describe('Home', () => {
