@@ -1,4 +1,4 @@
-import { createSegment } from '../../support/factories';
+import { createPhoneTimedSegments, createSegment } from '../../support/factories';
 import { connectController, getItem, saveCombo, startServices } from '../../support/services';
 
 function assignSlot(harness, index, itemId) {
@@ -35,6 +35,15 @@ it('rejects a combo that contains a boot-only effect', async () => {
 
   await expect(assignSlot(harness, 0, combo.id)).rejects.toMatchObject({
     details: { reason: 'Boot-only combos can’t go in a car slot' },
+  });
+});
+
+it('rejects a phone-timed combo', async () => {
+  const harness = await startServices();
+  const combo = await saveCombo(harness, { segments: createPhoneTimedSegments() });
+
+  await expect(assignSlot(harness, 0, combo.id)).rejects.toMatchObject({
+    details: { reason: 'Phone-timed combos can’t go in a car slot' },
   });
 });
 

@@ -1,4 +1,4 @@
-import { createSegment, createVehicle } from '../../support/factories';
+import { createSegment, createSegments, createVehicle } from '../../support/factories';
 import { saveCombo, startServices } from '../../support/services';
 import { createComboDraft } from '../../../src/domain/combos/comboDraft';
 import { advanceTimers } from '../../support/timers';
@@ -51,4 +51,21 @@ it('refuses a 201st combo', async () => {
   for (let count = 0; count < 200; count++) await saveCombo(harness);
 
   await expect(saveCombo(harness)).rejects.toMatchObject({ code: 'combo_limit' });
+});
+
+it('refuses a duplicate as the 201st combo', async () => {
+  const harness = await startServices();
+  const { combos } = harness.services;
+  const { combo } = await saveCombo(harness);
+  for (let count = 1; count < 200; count++) await saveCombo(harness);
+
+  await expect(combos.duplicateCombo(combo)).rejects.toMatchObject({ code: 'combo_limit' });
+});
+
+it('refuses a draft of 25 segments', async () => {
+  const { services } = await startServices();
+
+  expect(() => services.combos.startCombo({ name: 'Long', segments: createSegments(25) })).toThrow(
+    expect.objectContaining({ code: 'segment_limit' }),
+  );
 });
