@@ -68,8 +68,8 @@ export function isJobRunning(job: FirmwareJob | null): boolean {
 
 export function assertNoRunningJob(job: FirmwareJob | null): void {
   const step = getRunningStep(job);
-  if (step)
-    throw new AppError('update_in_progress', `A firmware job is running with state=${step}`);
+  if (!step) return;
+  throw new AppError('update_in_progress', `A firmware job is running with state=${step}`);
 }
 
 /** Returns the step that is running, or the one at which the job ended. */

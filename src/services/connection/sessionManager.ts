@@ -66,10 +66,8 @@ export function createSessionManager(
   function failSession(cause: unknown): void {
     if (!current) return;
     const error = toAppError(cause);
-    closeSession(
-      getConnectionAfterFailure(stores.connection.getState(), current.session.target, error),
-      error,
-    );
+    const connection = stores.connection.getState();
+    closeSession(getConnectionAfterFailure(connection, current.session.target, error), error);
   }
 
   /** A failure of `step` closes `session`, unless another session has already replaced it. */

@@ -10,11 +10,11 @@ import {
   type LightActionRequest,
   type LightActionResult,
 } from '../../domain/lightActions/lightAction';
+import { waitUntil } from '../../domain/waiting';
 import type { CommandContext } from '../commandContext';
 import type { Lighting } from '../lighting/lighting';
 import { assertNotExpired } from './deadline';
 import { readActionItems } from './readActionItems';
-import { waitUntil } from '../../domain/waiting';
 
 /** Returns a function that checks one request, connects to the bound controller and sends it. */
 export function createActionExecutor(

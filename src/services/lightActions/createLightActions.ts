@@ -5,12 +5,12 @@ import type {
   LightActionResult,
 } from '../../domain/lightActions/lightAction';
 import { createSerialQueue } from '../../domain/serialQueue';
+import { waitUntil } from '../../domain/waiting';
 import type { CommandContext } from '../commandContext';
 import type { Lighting } from '../lighting/lighting';
 import { createActionExecutor } from './actionExecutor';
 import { assertNotExpired, raceDeadline } from './deadline';
 import { createSnapshotPublisher } from './snapshotPublisher';
-import { waitUntil } from '../../domain/waiting';
 
 /** Runs the requests of widgets and voice shortcuts, with or without a React tree. */
 export function createLightActions(context: CommandContext, lighting: Lighting) {

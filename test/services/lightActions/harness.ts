@@ -1,11 +1,6 @@
 import { createFakeAppLifecycle } from '../../../dev/standIns/fakeAppLifecycle';
 import { advanceUntilSettled } from '../../support/link';
-import {
-  createHarness,
-  getItem,
-  startConnectedServices,
-  stopServices,
-} from '../../support/services';
+import { createHarness, startConnectedServices, stopServices } from '../../support/services';
 
 export async function startBoundServices() {
   const harness = await startConnectedServices();
