@@ -37,5 +37,5 @@ it.each([
   expect(getFrames(controller, 'apply')).toMatchObject([{ id: 'e_aurora', bri: 40 }]);
   expectText('Applied effect');
   expect(screen.getByRole('heading', { name: 'Aurora' })).toBeOnTheScreen();
-  expect(screen.getByLabelText('Grille brightness')).toHaveProp('value', 40);
+  expect(screen.getByLabelText('Grille brightness')).toHaveAccessibilityValue({ now: 40 });
 });

@@ -1,11 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { App } from '../../App';
 import { toastNotifier } from '../../src/adapters/toastNotifier';
 import { connectController, restartServices, startServices } from './services';
 import { advanceTimers } from './timers';
 
-const SHEET_ANIMATION_MS = 250;
+export const SHEET_ANIMATION_MS = 250;
 
 export function advanceApp(durationMs = 0) {
   return act(() => advanceTimers(durationMs));
@@ -92,8 +92,14 @@ export function enterText(label, text) {
   return runInApp(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
+export function getNativeSlider(label) {
+  return within(screen.getByLabelText(label)).getByTestId('slider', {
+    includeHiddenElements: true,
+  });
+}
+
 export async function dragSlider(label, value) {
   for (const eventName of ['slidingStart', 'valueChange', 'slidingComplete']) {
-    await runInApp(() => fireEvent(screen.getByLabelText(label), eventName, value));
+    await runInApp(() => fireEvent(getNativeSlider(label), eventName, value));
   }
 }

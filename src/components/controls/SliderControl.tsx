@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IntegerRange } from '../../domain/limits';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { Adjustable } from './Adjustable';
 
 export interface SliderProps {
   label: string;
@@ -41,28 +42,33 @@ export function SliderControl({
   }
 
   return (
-    <Slider
-      accessibilityLabel={label}
-      accessibilityValue={{ text: formatValue(shownValue) }}
-      aria-valuemin={range.min}
-      aria-valuemax={range.max}
-      aria-valuenow={shownValue}
-      aria-disabled={disabled}
+    // On iOS, the library's accessibility props reach only a wrapper of the native slider.
+    <Adjustable
+      label={label}
       value={shownValue}
-      minimumValue={range.min}
-      maximumValue={range.max}
-      step={1}
-      tapToSeek
+      valueText={formatValue(shownValue)}
+      range={range}
       disabled={disabled}
-      thumbSize={24}
-      thumbTintColor={tints.thumbColor}
-      minimumTrackTintColor={tints.fillColor}
-      maximumTrackTintColor={tints.trackColor}
-      onSlidingStart={() => setDragValue(value)}
-      onValueChange={handleValueChange}
-      onSlidingComplete={() => setDragValue(null)}
-      style={styles.slider}
-    />
+      onChange={onChange}
+    >
+      <Slider
+        testID="slider"
+        value={shownValue}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={1}
+        tapToSeek
+        disabled={disabled}
+        thumbSize={24}
+        thumbTintColor={tints.thumbColor}
+        minimumTrackTintColor={tints.fillColor}
+        maximumTrackTintColor={tints.trackColor}
+        onSlidingStart={() => setDragValue(value)}
+        onValueChange={handleValueChange}
+        onSlidingComplete={() => setDragValue(null)}
+        style={styles.slider}
+      />
+    </Adjustable>
   );
 }
 

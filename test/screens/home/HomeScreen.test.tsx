@@ -3,6 +3,7 @@ import {
   advanceApp,
   dragSlider,
   getButton,
+  getNativeSlider,
   pressButton,
   pressControl,
   renderApp,
@@ -113,7 +114,7 @@ describe('the applied effect card', () => {
   it('sends the brightness before the slider is released', async () => {
     const { controller } = await renderConnectedApp(applyEmber);
 
-    await runInApp(() => fireEvent(screen.getByLabelText('Grille brightness'), 'valueChange', 30));
+    await runInApp(() => fireEvent(getNativeSlider('Grille brightness'), 'valueChange', 30));
 
     expect(controller.getState().bri).toBe(30);
   });
