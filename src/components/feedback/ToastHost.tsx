@@ -6,6 +6,7 @@ import { layoutStyles } from '../../theme/layoutStyles';
 import { useColors } from '../../theme/ThemeContext';
 import { OUTLINE_WIDTH, RADII, SPACING } from '../../theme/tokens';
 import { LinkButton } from '../controls/LinkButton';
+import { useKeyboardHeight } from '../keyboard/useKeyboardHeight';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
 import { TONES } from './tones';
@@ -53,10 +54,22 @@ const TOAST_CONFIG = {
 /** Rendered last in the app, so that toasts are above every sheet. */
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + FOOTER_CLEARANCE} />;
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardHeight();
+  return (
+    <View testID="toasts" style={[styles.host, { bottom: keyboardHeight }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottom + FOOTER_CLEARANCE}
+        avoidKeyboard={false}
+      />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  host: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'box-none' },
   toast: {
     maxWidth: 420,
     flexShrink: 1,

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useColors } from '../../theme/ThemeContext';
 import { OUTLINE_WIDTH, SPACING } from '../../theme/tokens';
+import { useKeyboardHeight } from '../keyboard/useKeyboardHeight';
+
+/** The height of a header, a field and a footer. A phone in landscape has less above its keyboard. */
+const MIN_HEIGHT_ABOVE_KEYBOARD = 280;
 
 interface FooterProps {
   bottomInset?: number;
@@ -11,7 +15,12 @@ interface FooterProps {
 /** Holds the pinned buttons of a screen or a sheet. */
 export function Footer({ bottomInset = 0, children }: FooterProps) {
   const colors = useColors();
-  const paddingBottom = SPACING.medium + bottomInset;
+  const keyboardHeight = useKeyboardHeight();
+  const isKeyboardOpen = keyboardHeight > 0;
+  const visibleHeight = useWindowDimensions().height - keyboardHeight;
+  if (isKeyboardOpen && visibleHeight < MIN_HEIGHT_ABOVE_KEYBOARD) return null;
+
+  const paddingBottom = SPACING.medium + (isKeyboardOpen ? 0 : bottomInset);
   return (
     <View
       style={[

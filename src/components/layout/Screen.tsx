@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { useColors } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
+import { useScrollToFocusedField } from '../keyboard/useScrollToFocusedField';
 import { useIsCoveredBySheet } from '../sheets/SheetStack';
 import { Coverable } from './Coverable';
 import { Footer } from './Footer';
@@ -23,6 +24,7 @@ interface ScreenProps {
 export function Screen({ title, headerActions, footer, hasOwnScroll, children }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const scrollRef = useScrollToFocusedField();
   const isCovered = useIsCoveredBySheet();
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const paddingBottom = SPACING.screen + (footer ? 0 : insets.bottom);
@@ -37,6 +39,7 @@ export function Screen({ title, headerActions, footer, hasOwnScroll, children }:
           children
         ) : (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom }]}
           >

@@ -6,6 +6,8 @@ import { layoutStyles } from '../../theme/layoutStyles';
 import { useColors } from '../../theme/ThemeContext';
 import { OUTLINE_WIDTH, RADII, SPACING } from '../../theme/tokens';
 import { useAnnouncement } from '../feedback/useAnnouncement';
+import { useKeyboardEvent } from '../keyboard/useKeyboardEvent';
+import { useScrollToFocusedField } from '../keyboard/useScrollToFocusedField';
 import { Coverable } from '../layout/Coverable';
 import { Footer } from '../layout/Footer';
 import { useBackHandler } from '../layout/useBackHandler';
@@ -39,15 +41,23 @@ export function Sheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<ActionSheetRef>(null);
+  const scrollRef = useScrollToFocusedField();
+  // The library's swipe gesture keeps the `onClose` of its first render.
+  const onCloseRef = useRef(onClose);
   const isCovered = useIsCoveredBySheet(useSheetRegistration());
   const isScreenVisible = use(VisibilityContext);
-  const [paneLayoutCount, setPaneLayoutCount] = useState(0);
+  const [repositionCount, setRepositionCount] = useState(0);
+  const repositionSheet = () => setRepositionCount((count) => count + 1);
   const slideOut = () => sheetRef.current?.hide();
 
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.show();
   }, []);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  }, [onClose]);
+  useKeyboardEvent('keyboardDidShow', repositionSheet);
   useBackHandler(isScreenVisible && !isCovered, slideOut);
   useAnnouncement(header.title);
 
@@ -59,12 +69,18 @@ export function Sheet({
     paddingRight: insets.right,
   };
   // The library positions the sheet only when the sheet's own size changes. Changing it by a
-  // point after each layout of the pane keeps it on the bottom edge through a fold.
-  const paddingTop = paneLayoutCount % 2;
+  // point makes the sheet follow a fold, and a keyboard that changes its height.
+  const paddingTop = repositionCount % 2;
 
   return (
     <Coverable isCovered={isCovered} style={styles.overlay}>
-      <View style={layoutStyles.fill} onLayout={() => setPaneLayoutCount((count) => count + 1)}>
+      <View
+        // A flattened view would not receive VoiceOver's escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={slideOut}
+        onLayout={repositionSheet}
+        style={layoutStyles.fill}
+      >
         <SafeAreaInsetsContext value={{ ...insets, top: insets.top + SPACING.medium }}>
           <ActionSheet
             ref={sheetRef}
@@ -82,12 +98,11 @@ export function Sheet({
               ...styles.handle,
               backgroundColor: isSwipeEnabled ? colors.sliderTrack : colors.card,
             }}
-            onClose={() => onClose()}
+            onClose={() => onCloseRef.current()}
           >
             <View
               role="dialog"
               aria-label={header.title}
-              onAccessibilityEscape={slideOut}
               style={[layoutStyles.shrink, { paddingTop }]}
             >
               <SheetHeader {...header} onClose={slideOut} />
@@ -95,6 +110,7 @@ export function Sheet({
                 children
               ) : (
                 <ScrollView
+                  ref={scrollRef}
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={styles.content}
                 >
