@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { useColors } from '../../theme/ThemeContext';
 import { AppText } from '../text/AppText';
@@ -10,10 +10,8 @@ export function SliderField(props: SliderProps) {
   const colors = useColors();
   return (
     <View>
-      <View aria-hidden style={layoutStyles.row}>
-        <AppText variant="label" style={layoutStyles.fill}>
-          {label}
-        </AppText>
+      <View aria-hidden style={[layoutStyles.wrappingRow, styles.header]}>
+        <AppText variant="label">{label}</AppText>
         <AppText variant="label" color={disabled ? 'secondaryText' : 'accentText'}>
           {formatValue(value)}
         </AppText>
@@ -27,3 +25,5 @@ export function SliderField(props: SliderProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ header: { justifyContent: 'space-between', rowGap: 0 } });

@@ -29,5 +29,6 @@ export function CardHeader({ title, icon, children }: CardHeaderProps) {
 const styles = StyleSheet.create({
   // The controls' touch targets extend into the card's padding.
   header: { minHeight: MIN_TOUCH_SIZE, marginVertical: -10, rowGap: 0 },
-  title: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
+  // Yoga gives a row's only growing and shrinking child a basis of 0, and the row would never wrap.
+  title: { flexGrow: 1, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
 });

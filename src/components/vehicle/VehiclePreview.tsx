@@ -34,6 +34,8 @@ export function VehiclePreview({
 }: VehiclePreviewProps) {
   const [width, setWidth] = useState(0);
   const { elapsedMs, isAnimated, isPlaying, setPlaying } = clock;
+  // Yoga derives the height from the width before `maxWidth` applies, so both limits are needed.
+  const maxSize = maxHeight !== undefined && { maxHeight, maxWidth: maxHeight * ASPECT_RATIO };
   const scene = createScene(vehicle, applyPerceivedBrightness(segments, brightness));
 
   return (
@@ -42,7 +44,7 @@ export function VehiclePreview({
         accessible
         role="img"
         aria-label={label}
-        style={[styles.drawing, maxHeight !== undefined && { maxWidth: maxHeight * ASPECT_RATIO }]}
+        style={[styles.drawing, maxSize]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
