@@ -7,7 +7,7 @@ import { DEFAULT_VEHICLE } from '../../../src/data/vehicles/defaultVehicle';
 import { createLight } from '../../domain/patterns/harness';
 import '../../support/canvasKitRealm';
 
-function Preview({ pattern }) {
+function Preview({ pattern, maxHeight }) {
   const segments = [{ light: createLight(pattern), zones: ['grille'], durationSec: Infinity }];
   const clock = usePreviewClock(segments);
   return (
@@ -16,6 +16,7 @@ function Preview({ pattern }) {
       segments={segments}
       label="Aurora on your car"
       clock={clock}
+      maxHeight={maxHeight}
     />
   );
 }
@@ -74,4 +75,10 @@ describe('VehiclePreview', () => {
     await advanceTimers(100);
     expect(makeImage).toHaveBeenCalled();
   });
+});
+
+it('limits both dimensions of the drawing to maxHeight at its aspect ratio', () => {
+  render(<Preview pattern="static" maxHeight={210} />);
+
+  expect(screen.getByRole('img')).toHaveStyle({ maxWidth: 360, maxHeight: 210 });
 });
