@@ -3,10 +3,9 @@ import { registerRootComponent } from 'expo';
 import { Suspense, lazy } from 'react';
 
 const DevApp = lazy(async () => {
-  // In the browser, Skia has to be loaded before any module imports it.
   if (process.env.EXPO_OS === 'web') {
-    const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
-    await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+    const { prepareBrowser } = await import('./prepareBrowser');
+    await prepareBrowser();
   }
   const module = await import('./DevApp');
   return { default: module.DevApp };

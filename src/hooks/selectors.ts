@@ -23,6 +23,13 @@ export function useLibraryItem(itemId: string | null | undefined): LibraryItem |
   return useStoreSelector('catalog', (catalog) => (itemId ? catalog.get(itemId) : undefined));
 }
 
+/** The item that the car last showed, unless the lights are off or only another phone has it. */
+export function useShownItem(): LibraryItem | undefined {
+  return useLibraryItem(
+    useStoreSelector('lights', (lights) => (lights?.on ? lights.itemId : null)),
+  );
+}
+
 export function useIsFavorite(itemId: string): boolean {
   return useStoreSelector('favorites', (favorites) => isFavorite(favorites, itemId));
 }
@@ -44,6 +51,7 @@ export function useItemUses(itemId: string): string[] {
     bootConfigs: useStoreValue('bootConfigs'),
     controllers: useStoreValue('controllers'),
     combos: useStoreValue('combos'),
+    comboDrafts: useStoreValue('comboDrafts'),
   });
 }
 

@@ -2,6 +2,7 @@ import type { NavigationHelpers, NavigationState } from '@react-navigation/nativ
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { SHEET_LAYERS, SheetLayerContext } from '../components/sheets/SheetLayerContext';
 import { useStoreValue } from '../hooks/useStoreValue';
 import { ConnectionSheets } from '../screens/device/ConnectionSheets';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -35,6 +36,14 @@ export function DualPaneLayout({ state, navigation, children }: DualPaneLayoutPr
   const homeWidth = hasHinge ? width / 2 : Math.min(width / 2, MAX_HOME_PANE_WIDTH);
   const isRightPaneEmpty = isWide && state.index === 0;
 
+  // In one pane, a screen that opens would be hidden under Home's sheet.
+  const routeKey = state.routes[state.index]?.key;
+  const [previousRouteKey, setPreviousRouteKey] = useState(routeKey);
+  if (routeKey !== previousRouteKey) {
+    setPreviousRouteKey(routeKey);
+    if (!isWide) setHomeSheet(null);
+  }
+
   useEffect(() => {
     if (isRightPaneEmpty) navigation.navigate('Library');
   }, [isRightPaneEmpty, navigation]);
@@ -62,10 +71,14 @@ export function DualPaneLayout({ state, navigation, children }: DualPaneLayoutPr
             pane={isWide ? 'left' : 'full'}
             style={[styles.homeSheets, { width: isWide ? homeWidth : width }]}
           >
-            <HomeSheets sheet={homeSheet} onClose={() => setHomeSheet(null)} />
+            <SheetLayerContext value={SHEET_LAYERS.home}>
+              <HomeSheets sheet={homeSheet} onClose={() => setHomeSheet(null)} />
+            </SheetLayerContext>
           </PaneView>
         )}
-        <ConnectionSheets />
+        <SheetLayerContext value={SHEET_LAYERS.connection}>
+          <ConnectionSheets />
+        </SheetLayerContext>
       </View>
     </OpenHomeSheetContext>
   );

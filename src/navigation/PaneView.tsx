@@ -18,7 +18,7 @@ export function PaneView({ pane, style, children }: PaneViewProps) {
     right: pane === 'left' ? 0 : insets.right,
   };
   return (
-    <View style={style}>
+    <View testID={`${pane}-pane`} style={style}>
       <PaneContext value={pane}>
         <SafeAreaInsetsContext value={paneInsets}>{children}</SafeAreaInsetsContext>
       </PaneContext>

@@ -1,4 +1,5 @@
 import { getItemSegments, type BootSelection } from '../domain/boot/bootSelection';
+import { getLightToApply } from '../domain/library/effectItem';
 import { getZoneRanges } from '../domain/vehicle/ledRange';
 import type { VehicleProfile } from '../domain/vehicle/vehicleProfile';
 import type { Command } from './commands';
@@ -8,13 +9,17 @@ import { createWireLight, createWireSegments } from './lightCommands';
 export function createBootCommand(
   { animation, postBoot }: BootSelection,
   vehicle: VehicleProfile,
+  outputBrightness?: number,
 ): Command {
   return {
     op: 'boot_write',
     animation: createWireSegments(getItemSegments(animation, vehicle), vehicle),
     postBoot: postBoot && {
       id: postBoot.id,
-      ...createWireLight(postBoot.light, getZoneRanges(vehicle)),
+      ...createWireLight(
+        getLightToApply(postBoot.effect, postBoot.adjustment, outputBrightness),
+        getZoneRanges(vehicle),
+      ),
     },
   };
 }

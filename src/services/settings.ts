@@ -11,10 +11,9 @@ export function createSettings({ stores }: ServiceContext) {
 
     dismissLoadErrors: () => stores.loadErrors.set([]),
 
-    /** Sets the current controller's vehicle, or the default one when there is no controller. */
-    setVehicle(profile: VehicleProfile): void {
+    /** Sets the vehicle of `controllerId`, or the default one when there is no controller. */
+    setVehicle(profile: VehicleProfile, controllerId = stores.controller.getState()?.id): void {
       const vehicle = vehicleProfileSchema.parse(profile);
-      const controllerId = stores.controller.getState()?.id;
       if (controllerId === undefined) {
         stores.defaultVehicle.update(() => vehicle);
       } else {

@@ -1,5 +1,6 @@
 import { BUILT_IN_EFFECTS } from '../data/effects/builtInEffects';
 import { findBoundController } from '../domain/controller/controller';
+import { findLightState } from '../domain/controller/lightState';
 import { createEffect } from '../domain/effects/effect';
 import { createCatalog } from '../domain/library/catalog';
 import type { Catalog } from '../domain/library/libraryItem';
@@ -39,10 +40,9 @@ function createCurrentStores(setup: ReturnType<typeof createSetupStores>) {
     [controller, defaultVehicle],
     () => controller.getState()?.vehicle ?? defaultVehicle.getState(),
   );
-  const lights = createDerivedStore([controller, lastLights], () => {
-    const lightState = lastLights.getState();
-    return lightState?.controllerId === controller.getState()?.id ? lightState : null;
-  });
+  const lights = createDerivedStore([controller, lastLights], () =>
+    findLightState(lastLights.getState(), controller.getState()?.id),
+  );
   // Car slots run on the bound controller, which need not be the current one.
   const slotInstallation = createDerivedStore([controllers, controller, vehicle], () => {
     const slotController = findBoundController(controllers.getState()) ?? controller.getState();

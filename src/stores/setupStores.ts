@@ -26,7 +26,7 @@ export function createSetupStores(persistence: Persistence) {
     settings: createStore(defineFieldsFormat('settings', settingsSchema, DEFAULT_SETTINGS)),
     controllers: createStore(defineListFormat('controllers', controllerSchema)),
     lastController: createStore(lastControllerFormat),
-    lastLights: createStore(defineRecordFormat('lastLights', lightStateSchema.nullable(), null)),
+    lastLights: createStore(defineListFormat('lastLights', lightStateSchema)),
     bootConfigs: createStore(defineListFormat('bootConfigs', bootConfigSchema)),
     /** The vehicle while there is no current controller. */
     defaultVehicle: createStore(

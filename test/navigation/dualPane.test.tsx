@@ -29,6 +29,17 @@ it('opens the Library beside Home, without a back button, above 600 pt', async (
   expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
 });
 
+it.each([
+  [true, 500],
+  [false, 440],
+])('with hasHinge=%s, gives Home %i pt of 1000', async (hasHinge, expectedWidth) => {
+  await renderApp(undefined, { deviceInfo: { hasHinge: async () => hasHinge } });
+
+  await resizeApp(1000);
+
+  expect(screen.getByTestId('left-pane')).toHaveStyle({ width: expectedWidth });
+});
+
 it('keeps the Library filter through a fold and an unfold', async () => {
   await renderApp();
   await resizeApp(840);
@@ -70,6 +81,18 @@ describe('the back button', () => {
     await pressHardwareBack();
 
     expect(screen.queryByText('Choose a slot')).toBeNull();
+    expect(getButton('Apply')).toBeOnTheScreen();
+  });
+
+  it('closes the sheet of Home first when a fold stacks it on a later one', async () => {
+    await renderApp((harness) => addFavorites(harness, ['e_static_blue']));
+    await resizeApp(840);
+    await pressButton('Edit favorites');
+    await pressButton(/^Aurora,/);
+    await resizeApp(390);
+
+    await pressHardwareBack();
+
     expect(getButton('Apply')).toBeOnTheScreen();
   });
 

@@ -5,7 +5,7 @@ import { advanceTimers, captureError } from '../support/timers';
 
 const FIXTURE_KEYS = Object.keys(STORAGE_V1);
 /** Their fields make sense only together, so an invalid one resets the whole value. */
-const SINGLE_RECORD_STORES = ['lastLights', 'defaultVehicle', 'firmwareJob'];
+const SINGLE_RECORD_STORES = ['defaultVehicle', 'firmwareJob'];
 
 function createFixtureStorage() {
   return createFakeStorage(FIXTURE_KEYS.map((key) => [key, JSON.stringify(STORAGE_V1[key])]));

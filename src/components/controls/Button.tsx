@@ -65,10 +65,14 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 50,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.medium,
-    paddingVertical: SPACING.small,
+    padding: SPACING.small,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.card,
   },
-  pill: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADII.pill, gap: 6 },
+  pill: {
+    paddingHorizontal: SPACING.medium,
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADII.pill,
+    gap: 6,
+  },
 });

@@ -22,7 +22,9 @@ export function Banner({ tone, title, message, icon, children }: BannerProps) {
   const colors = useColors();
   useAnnouncement(tone === 'info' ? null : title);
   return (
-    <View style={[styles.banner, { backgroundColor: colors.controlFill }]}>
+    <View
+      style={[styles.banner, { backgroundColor: colors.controlFill, borderColor: colors.divider }]}
+    >
       <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
       <View style={styles.content}>
         <AppText variant="label">{title}</AppText>
@@ -44,8 +46,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.small,
     padding: SPACING.medium,
+    borderWidth: 1,
     borderRadius: RADII.tile,
   },
-  content: { flex: 1, gap: 2 },
+  content: { flex: 1, justifyContent: 'center', gap: 2 },
   actions: { columnGap: SPACING.large, rowGap: 0, marginBottom: -SPACING.medium },
 });

@@ -22,14 +22,14 @@ interface ColourEditorProps {
 export function ColourEditor({ colours, onChange }: ColourEditorProps) {
   const { fontScale } = useWindowDimensions();
   const [pressedIndex, setPressedIndex] = useState(0);
-  const [hexText, setHexText] = useState<string | null>(null);
+  const [hexEntry, setHexEntry] = useState<{ text: string; initialColour: string } | null>(null);
   const [error, setError] = useState<string | null>(null);
   const selectedIndex = Math.min(pressedIndex, colours.length - 1);
   const selectedColour = colours[selectedIndex] ?? BLACK;
 
   function selectIndex(index: number) {
     setPressedIndex(index);
-    setHexText(null);
+    setHexEntry(null);
     setError(null);
   }
 
@@ -51,14 +51,16 @@ export function ColourEditor({ colours, onChange }: ColourEditorProps) {
     onChange(colours.filter((_, index) => index !== selectedIndex));
   }
 
+  /** An entry that is left unfinished must not keep the colour of its first three digits. */
   function typeHex(text: string) {
-    const colour = parseHexColour(text);
-    if (colour) replaceColour(colour);
-    setHexText(text);
+    const initialColour = hexEntry?.initialColour ?? selectedColour;
+    const colour = parseHexColour(text) ?? initialColour;
+    if (colour !== selectedColour) replaceColour(colour);
+    setHexEntry({ text, initialColour });
   }
 
   function finishHex() {
-    if (hexText === null || parseHexColour(hexText)) setHexText(null);
+    if (!hexEntry || parseHexColour(hexEntry.text)) selectIndex(selectedIndex);
     else setError('Enter a hex colour, such as #FF0040');
   }
 
@@ -119,7 +121,7 @@ export function ColourEditor({ colours, onChange }: ColourEditorProps) {
           <TextField
             label="Hex colour"
             isLabelHidden
-            value={hexText ?? selectedColour}
+            value={hexEntry?.text ?? selectedColour}
             onChangeText={typeHex}
             onBlur={finishHex}
             autoCapitalize="characters"

@@ -3,10 +3,12 @@ import { createStore, useStore } from 'zustand';
 import { upsertRecord } from '../../domain/lists';
 import { PaneContext, type Pane } from '../layout/PaneContext';
 import { VisibilityContext } from '../layout/VisibilityContext';
+import { SheetLayerContext } from './SheetLayerContext';
 
 interface OpenSheet {
   id: string;
   pane: Pane;
+  layer: number;
 }
 
 function createSheetStack() {
@@ -40,6 +42,7 @@ export function useSheetRegistration(): string {
   const id = useId();
   const stack = use(SheetStackContext);
   const pane = use(PaneContext);
+  const layer = use(SheetLayerContext);
   const isScreenVisible = use(VisibilityContext);
 
   useEffect(() => {
@@ -50,9 +53,10 @@ export function useSheetRegistration(): string {
 
   // A fold changes the pane, which must not change the sheet's position in the stack.
   useEffect(() => {
-    if (isScreenVisible)
-      stack.setState(({ sheets }) => ({ sheets: upsertRecord(sheets, { id, pane }) }));
-  }, [id, isScreenVisible, pane, stack]);
+    if (!isScreenVisible) return;
+    const sheets = upsertRecord(stack.getState().sheets, { id, pane, layer });
+    stack.setState({ sheets: sheets.sort((first, second) => first.layer - second.layer) });
+  }, [id, isScreenVisible, layer, pane, stack]);
 
   return id;
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { DRAWING_HEIGHT, DRAWING_WIDTH } from '../../data/vehicles/drawings/drawing';
 import type { ResolvedSegment } from '../../domain/combos/timeline';
 import { createScene } from '../../domain/patterns/scene';
@@ -11,6 +11,8 @@ import { applyPerceivedBrightness } from './perceivedBrightness';
 import type { PreviewClock } from './usePreviewClock';
 
 const ASPECT_RATIO = DRAWING_WIDTH / DRAWING_HEIGHT;
+/** Leaves room for the controls below the preview in a low window. */
+const MAX_WINDOW_SHARE = 0.3;
 
 interface VehiclePreviewProps {
   vehicle: VehicleProfile;
@@ -30,12 +32,13 @@ export function VehiclePreview({
   brightness = 100,
   label,
   clock,
-  maxHeight,
+  maxHeight = Infinity,
 }: VehiclePreviewProps) {
   const [width, setWidth] = useState(0);
   const { elapsedMs, isAnimated, isPlaying, setPlaying } = clock;
+  const heightLimit = Math.min(maxHeight, useWindowDimensions().height * MAX_WINDOW_SHARE);
   // Yoga derives the height from the width before `maxWidth` applies, so both limits are needed.
-  const maxSize = maxHeight !== undefined && { maxHeight, maxWidth: maxHeight * ASPECT_RATIO };
+  const maxSize = { maxHeight: heightLimit, maxWidth: heightLimit * ASPECT_RATIO };
   const scene = createScene(vehicle, applyPerceivedBrightness(segments, brightness));
 
   return (

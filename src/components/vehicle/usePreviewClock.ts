@@ -28,7 +28,7 @@ function getStillElapsedMs([firstSegment]: readonly ResolvedSegment[]): number {
 }
 
 function hasAnimation(segments: readonly ResolvedSegment[]): boolean {
-  const stepCount = segments.filter(({ durationSec }) => durationSec > 0).length;
+  const stepCount = segments.filter(({ durationSec }) => durationSec !== Infinity).length;
   return stepCount > 1 || segments.some(({ light }) => light.pattern !== 'static');
 }
 

@@ -14,7 +14,6 @@ import {
 import { MAX_IMPORTED_VEHICLE_COUNT } from './backupLimits';
 import { getLocalContent, type LocalState } from './localContent';
 import { createItemIndex, removeDanglingRefs, type ItemIndex } from './references';
-import { inlineAdjustments } from './sharedCombo';
 
 /** What importing `backup` would do. Records that this phone already has are in neither list. */
 export interface ImportPlan {
@@ -74,19 +73,27 @@ function assertWithinLimits(local: BackupContent, additions: BackupContent): voi
   }
 }
 
+/** A favorite or a slot without an adjustment counts as having an empty one, which is the owner's. */
+function listAdjustmentsInUse({ adjustments, favorites, carSlots }: BackupContent) {
+  const unadjustedRefs = [...favorites, ...carSlots.map(({ ref }) => ref)].filter(
+    ({ id }) => !adjustments.some(({ effectId }) => effectId === id),
+  );
+  return [...adjustments, ...unadjustedRefs.map(({ id }) => ({ effectId: id, overrides: {} }))];
+}
+
 export function planImport(backup: BackupContent, state: LocalState, catalog: Catalog): ImportPlan {
   const local = getLocalContent(state);
   const items = createItemIndex(backup, catalog);
   const resolved = removeDanglingRefs(backup, items);
   // A vehicle goes to the imported ones, so it never conflicts with a controller's.
-  const targets = { ...local, vehicles: state.importedVehicles };
-  // Neither a combo that this phone shared nor its own set of vehicles is a change.
-  const sharedCombos = local.combos.map((combo) => inlineAdjustments(combo, catalog));
-  const hasNewVehicle = subtractRecords('vehicles', backup.vehicles, local.vehicles).length > 0;
-  const known: BackupContent = {
-    ...(hasNewVehicle ? targets : local),
-    combos: [...local.combos, ...sharedCombos],
+  const targets = {
+    ...local,
+    vehicles: state.importedVehicles,
+    adjustments: listAdjustmentsInUse(local),
   };
+  // This phone's own set of vehicles is not a change.
+  const hasNewVehicle = subtractRecords('vehicles', backup.vehicles, local.vehicles).length > 0;
+  const known: BackupContent = hasNewVehicle ? targets : local;
   const changes = createContent((name) => subtractRecords(name, resolved[name], known[name]));
   const { matched: conflicts, unmatched: additions } = partitionByKey(changes, targets);
   assertWithinLimits(targets, additions);

@@ -29,7 +29,7 @@ function areProfilesEqual(first: VehicleProfile, second: VehicleProfile): boolea
 
 /** Names a profile after its controller, or else its model, and numbers the names that repeat. */
 function listVehicles({ controllers, vehicle, importedVehicles }: LocalState): NamedVehicle[] {
-  const profiles = new Map(importedVehicles.map(({ name, profile }) => [name, profile]));
+  const profiles = new Map<string, VehicleProfile>();
 
   function addProfile(fullName: string, profile: VehicleProfile): void {
     // An advertised name has no length limit of ours.
@@ -40,6 +40,7 @@ function listVehicles({ controllers, vehicle, importedVehicles }: LocalState): N
   }
 
   for (const controller of controllers) addProfile(controller.name, controller.vehicle);
+  for (const { name, profile } of importedVehicles) addProfile(name, profile);
   const isListed = [...profiles.values()].some((profile) => areProfilesEqual(profile, vehicle));
   if (!isListed) addProfile(vehicle.model, vehicle);
   return [...profiles].map(([name, profile]) => ({ name, profile }));

@@ -49,7 +49,7 @@ export function getSlotSegments(
   return [...getItemSegments(animation, vehicle), ...getItemSegments(postBoot, vehicle)];
 }
 
-export function formatSlotUsage(slotCount: number, maxSlotCount: number): string {
+export function formatBootSlotUsage(slotCount: number, maxSlotCount: number): string {
   return `${slotCount} of ${formatCount(maxSlotCount, 'slot')}`;
 }
 

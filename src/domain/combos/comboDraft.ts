@@ -56,6 +56,6 @@ export function assertSegmentCount(segmentCount: number): void {
   }
 }
 
-export function getDraftTitle(draft: ComboDraft): string {
+export function getDraftTitle(draft: ComboContent): string {
   return draft.name.trim() || 'New combo';
 }

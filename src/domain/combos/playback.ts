@@ -1,6 +1,8 @@
 import type { ComboItem } from '../library/libraryItem';
 import { getZoneLights, type ResolvedSegment } from './timeline';
 
+export const BACKGROUND_PAUSE_MESSAGE = 'Combo paused; app must stay open';
+
 export type PauseReason = 'background' | 'disconnected' | 'interrupted';
 
 /** A combo that the phone steps. `startedAtMs` is on the `performance.now()` clock. */

@@ -18,3 +18,10 @@ export type LightState = z.infer<typeof lightStateSchema>;
 export function getVisibleBrightness(brightness: number): number {
   return brightness === 0 ? MIN_VISIBLE_BRIGHTNESS : brightness;
 }
+
+export function findLightState(
+  states: readonly LightState[],
+  controllerId: string | null | undefined,
+): LightState | null {
+  return states.find((state) => state.controllerId === controllerId) ?? null;
+}

@@ -64,6 +64,6 @@ export function resolveCarSlots(
   });
 }
 
-export function formatSlotUsage(slots: readonly CarSlot[]): string {
+export function formatCarSlotUsage(slots: readonly CarSlot[]): string {
   return `${slots.filter(({ ref }) => ref !== null).length} of ${CAR_SLOT_COUNT} slots used`;
 }

@@ -2,7 +2,7 @@ import type { Combo } from '../combos/combo';
 import type { Effect } from '../effects/effect';
 import { NO_OVERRIDES, type Adjustment } from './adjustment';
 import { createComboItem } from './comboItem';
-import { createEffectItem } from './effectItem';
+import { createEffectItem, findEffectItem } from './effectItem';
 import type { Catalog, LibraryItem } from './libraryItem';
 
 interface CatalogSources {
@@ -31,7 +31,10 @@ export function createCatalog(sources: CatalogSources, previous: Catalog = new M
     const isUnchanged =
       item?.kind === 'combo' &&
       item.combo === combo &&
-      combo.segments.every(({ effectId }) => catalog.get(effectId) === previous.get(effectId));
+      combo.segments.every(
+        ({ effectId }) =>
+          findEffectItem(catalog, effectId)?.effect === findEffectItem(previous, effectId)?.effect,
+      );
     catalog.set(combo.id, isUnchanged ? item : createComboItem(combo, catalog));
   }
 

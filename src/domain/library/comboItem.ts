@@ -1,7 +1,7 @@
 import { compareVersions } from 'compare-versions';
 import type { ComboContent, Segment } from '../combos/combo';
 import { BLACK, getColourFamily } from '../effects/colour';
-import { applyOverrides, createStaticLight, type Light } from '../effects/light';
+import { applyOverrides, createStaticLight, type Light, type Overrides } from '../effects/light';
 import { findEffectItem } from './effectItem';
 import type { Catalog, ComboItem } from './libraryItem';
 
@@ -14,9 +14,15 @@ function pickTileColours(colours: readonly string[]): string[] {
   return litColours.filter((_, index) => indexes.includes(index));
 }
 
+/** A new segment copies its effect's adjustment, so that a later one does not change the combo. */
+export function getInitialOverrides(effectId: string, catalog: Catalog): Overrides {
+  const { brightness: _, ...overrides } = findEffectItem(catalog, effectId)?.adjustment ?? {};
+  return overrides;
+}
+
 /** A segment's brightness is a percentage of the output brightness, so it defaults to 100. */
 export function getSegmentLight({ effectId, overrides }: Segment, catalog: Catalog): Light {
-  const light = findEffectItem(catalog, effectId)?.light ?? DARK_LIGHT;
+  const light = findEffectItem(catalog, effectId)?.effect ?? DARK_LIGHT;
   return applyOverrides({ ...light, brightness: 100 }, overrides);
 }
 

@@ -1,4 +1,5 @@
 import type { ComboContent } from '../combos/combo';
+import { getDraftTitle, type ComboDraft } from '../combos/comboDraft';
 import { isUsedAtBoot, type BootConfig } from '../controller/bootConfig';
 import type { Controller } from '../controller/controller';
 import type { CarSlot } from './carSlot';
@@ -10,6 +11,7 @@ interface ReferringRecords {
   bootConfigs: readonly BootConfig[];
   controllers: readonly Controller[];
   combos: readonly ComboContent[];
+  comboDrafts: readonly ComboDraft[];
 }
 
 function isUsedInCombo(combo: ComboContent, effectId: string): boolean {
@@ -21,6 +23,11 @@ export function listItemUses(itemId: string, records: ReferringRecords): string[
   const bootControllerIds = records.bootConfigs
     .filter((config) => isUsedAtBoot(config, itemId))
     .map(({ controllerId }) => controllerId);
+  const comboNames = new Map(
+    [...records.comboDrafts, ...records.combos]
+      .filter((combo) => isUsedInCombo(combo, itemId))
+      .map((combo) => [combo.id, getDraftTitle(combo)]),
+  );
   return [
     ...(isFavorite(records.favorites, itemId) ? ['Favorites'] : []),
     ...records.carSlots
@@ -29,8 +36,6 @@ export function listItemUses(itemId: string, records: ReferringRecords): string[
     ...records.controllers
       .filter(({ id }) => bootControllerIds.includes(id))
       .map(({ name }) => `Boot selection of ${name}`),
-    ...records.combos
-      .filter((combo) => isUsedInCombo(combo, itemId))
-      .map(({ name }) => `Combo “${name}”, where Lights Off replaces it`),
+    ...[...comboNames.values()].map((name) => `Combo “${name}”, where Lights Off replaces it`),
   ];
 }

@@ -26,26 +26,24 @@ export function ContentCounts({ content }: { content: BackupContent }) {
   const backgroundColor = useColors().controlFill;
   const flexBasis = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View style={[styles.grid, { backgroundColor }]}>
-      {LIST_NAMES.map((name) => (
-        <View key={name} style={[layoutStyles.row, styles.cell, { flexBasis }]}>
-          <Icon name={LIST_ICONS[name]} size={18} color="accentText" />
-          <AppText variant="label" style={layoutStyles.shrink}>
-            {formatCount(content[name].length, LIST_FORMATS[name].noun)}
-          </AppText>
-        </View>
-      ))}
+    <View style={[styles.panel, { backgroundColor }]}>
+      <View style={styles.grid}>
+        {LIST_NAMES.map((name) => (
+          <View key={name} style={[layoutStyles.row, styles.cell, { flexBasis }]}>
+            <Icon name={LIST_ICONS[name]} size={18} color="accentText" />
+            <AppText variant="label" style={layoutStyles.shrink}>
+              {formatCount(content[name].length, LIST_FORMATS[name].noun)}
+            </AppText>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: SPACING.medium,
-    padding: SPACING.medium,
-    borderRadius: RADII.tile,
-  },
+  panel: { padding: SPACING.medium, borderRadius: RADII.tile },
+  // No padding here: Yoga includes it in the base of a cell's percentage `minWidth`.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.medium },
   cell: { flexGrow: 1, flexShrink: 1, minWidth: '50%' },
 });

@@ -1,5 +1,5 @@
 import { ListRow } from '../../components/lists/ListRow';
-import { formatSlotUsage, getSlotSegments } from '../../domain/boot/bootSelection';
+import { formatBootSlotUsage, getSlotSegments } from '../../domain/boot/bootSelection';
 import type { Controller } from '../../domain/controller/controller';
 import { useAppNavigation } from '../routes';
 import { BOOT_STATUSES } from './BootStatusBanner';
@@ -12,7 +12,7 @@ function formatSummary(setup: BootSetup): string {
   if (isUnset(setup)) return 'Not set';
   if (status !== 'written' || !animation) return BOOT_STATUSES[status].title;
   const slotCount = getSlotSegments(selection, controller.vehicle).length;
-  const slotUsage = formatSlotUsage(slotCount, controller.capabilities.maxBootSlots);
+  const slotUsage = formatBootSlotUsage(slotCount, controller.capabilities.maxBootSlots);
   return `${animation.name}, then ${postBoot?.name ?? 'last used'} · ${slotUsage}`;
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Gradient } from '../../components/items/Gradient';
 import { AppText } from '../../components/text/AppText';
-import { formatSlotUsage, getSlotSegments } from '../../domain/boot/bootSelection';
+import { formatBootSlotUsage, getSlotSegments } from '../../domain/boot/bootSelection';
 import { MAX_SEGMENT_COUNT } from '../../domain/limits';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { useColors } from '../../theme/ThemeContext';
@@ -28,7 +28,7 @@ export function SlotMeter({ setup: { controller, selection } }: { setup: BootSet
         ))}
       </View>
       <AppText variant="label" color={segments.length > maxBootSlots ? 'warningText' : 'text'}>
-        {formatSlotUsage(segments.length, maxBootSlots)}
+        {formatBootSlotUsage(segments.length, maxBootSlots)}
       </AppText>
     </View>
   );

@@ -1,5 +1,5 @@
 import { ListRow } from '../../components/lists/ListRow';
-import { formatSlotUsage } from '../../domain/library/carSlot';
+import { formatCarSlotUsage } from '../../domain/library/carSlot';
 import { getSlotRejectionReason } from '../../domain/library/eligibility';
 import type { LibraryItem } from '../../domain/library/libraryItem';
 import { useServices } from '../../hooks/useServices';
@@ -13,7 +13,7 @@ interface AddToCarSlotRowProps {
 
 export function AddToCarSlotRow({ item, onPress }: AddToCarSlotRowProps) {
   const { notifier } = useServices();
-  const usage = useStoreSelector('carSlots', formatSlotUsage);
+  const usage = useStoreSelector('carSlots', formatCarSlotUsage);
   const reason = getSlotRejectionReason(item, useStoreValue('slotInstallation'));
   return (
     <ListRow

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/text/AppText';
 import { Icon } from '../../components/text/Icon';
+import { findLightState } from '../../domain/controller/lightState';
 import type { ResolvedCarSlot } from '../../domain/library/carSlot';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { layoutStyles } from '../../theme/layoutStyles';
@@ -32,7 +33,8 @@ function WidgetText({ children }: { children: string }) {
 
 /** The two car widgets. A car's screen is dark whatever the phone's theme is. */
 export function WidgetPicture({ slots }: { slots: readonly ResolvedCarSlot[] }) {
-  const lights = useStoreValue('lights');
+  const { controller } = useStoreValue('slotInstallation');
+  const lights = findLightState(useStoreValue('lastLights'), controller?.id);
   return (
     <ThemeContext value={DARK_COLORS}>
       <View accessible role="img" aria-label="The Controls and Slots widgets" style={styles.screen}>

@@ -10,11 +10,10 @@ import { layoutStyles } from '../../theme/layoutStyles';
 
 interface DeleteItemSheetProps {
   item: LibraryItem;
-  onDelete?: () => void;
   onClose: () => void;
 }
 
-export function DeleteItemSheet({ item, onDelete, onClose }: DeleteItemSheetProps) {
+export function DeleteItemSheet({ item, onClose }: DeleteItemSheetProps) {
   const { deletion, notifier } = useServices();
   const { isRunning, runTask } = useTask();
   const uses = useItemUses(item.id);
@@ -23,7 +22,6 @@ export function DeleteItemSheet({ item, onDelete, onClose }: DeleteItemSheetProp
     await deletion.deleteItem(item);
     notifier.showNotice({ kind: 'success', message: `${item.name} deleted` });
     onClose();
-    onDelete?.();
   }
 
   return (

@@ -39,8 +39,9 @@ export function EffectDetailSheet({ item, onClose }: EffectDetailSheetProps) {
     setSubsheet('saveAsNew');
   }
 
-  function saveAndClose() {
-    saveOverrides();
+  /** The boot sequence is written from the saved adjustment. */
+  function leaveSheet() {
+    if (item.bootOnly) saveOverrides();
     onClose();
   }
 
@@ -61,7 +62,7 @@ export function EffectDetailSheet({ item, onClose }: EffectDetailSheetProps) {
             item={item}
             preview={preview}
             onApply={() => lighting.applyAdjustedEffect(item, overrides)}
-            onNavigate={saveAndClose}
+            onNavigate={leaveSheet}
           />
         }
       >

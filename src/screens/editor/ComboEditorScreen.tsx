@@ -15,6 +15,7 @@ import { SegmentsHeader } from './SegmentsHeader';
 import { ComboPreview } from './timeline/ComboPreview';
 import { UnsavedEditsGuard } from './UnsavedEditsGuard';
 import { useComboDraft } from './useComboDraft';
+import { useLeaveOnDeletion } from './useLeaveOnDeletion';
 
 export function ComboEditorScreen({ route }: ScreenProps<'ComboEditor'>) {
   const { combos, notifier, reportError } = useServices();
@@ -23,6 +24,7 @@ export function ComboEditorScreen({ route }: ScreenProps<'ComboEditor'>) {
   const [sheet, setSheet] = useState<EditorSheet | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { draft, item } = editor;
+  useLeaveOnDeletion(editor.isSaved);
 
   async function saveDraft() {
     setWasSubmitted(true);

@@ -1,8 +1,8 @@
+import { getInitialOverrides } from '../../domain/library/comboItem';
 import { getZoneIds } from '../../domain/vehicle/vehicleProfile';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { SlotPickerSheet } from '../carSlots/SlotPickerSheet';
 import { DeleteItemSheet } from '../detail/DeleteItemSheet';
-import { useAppNavigation } from '../routes';
 import { EffectPickerSheet } from './EffectPickerSheet';
 import { SegmentSheet } from './SegmentSheet';
 import type { ComboDraftEditor } from './useComboDraft';
@@ -19,13 +19,14 @@ interface EditorSheetsProps {
 }
 
 export function EditorSheets({ editor, sheet, onSheetChange }: EditorSheetsProps) {
-  const navigation = useAppNavigation();
+  const catalog = useStoreValue('catalog');
   const zones = getZoneIds(useStoreValue('vehicle'));
   const { draft, item } = editor;
   const closeSheet = () => onSheetChange(null);
 
   function addSegment(effectId: string) {
-    const segment = { effectId, zones, durationSec: DEFAULT_DURATION_SEC, overrides: {} };
+    const overrides = getInitialOverrides(effectId, catalog);
+    const segment = { effectId, zones, durationSec: DEFAULT_DURATION_SEC, overrides };
     onSheetChange({ kind: 'segment', key: editor.insertSegment(draft.segments.length, segment) });
   }
 
@@ -41,6 +42,6 @@ export function EditorSheets({ editor, sheet, onSheetChange }: EditorSheetsProps
     case 'slot':
       return <SlotPickerSheet item={item} onClose={closeSheet} />;
     case 'delete':
-      return <DeleteItemSheet item={item} onDelete={navigation.goBack} onClose={closeSheet} />;
+      return <DeleteItemSheet item={item} onClose={closeSheet} />;
   }
 }

@@ -11,8 +11,9 @@ import { RowList } from '../../components/lists/RowList';
 import { Sheet } from '../../components/sheets/Sheet';
 import type { DraftSegment } from '../../domain/combos/comboDraft';
 import { NO_OVERRIDES, hasOverrides } from '../../domain/library/adjustment';
-import { getSegmentLight } from '../../domain/library/comboItem';
+import { getInitialOverrides, getSegmentLight } from '../../domain/library/comboItem';
 import { SEGMENT_DURATION_SEC_RANGE, parseInteger } from '../../domain/limits';
+import { useAutosave } from '../../hooks/useAutosave';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { LightPreview } from '../shared/LightPreview';
 import { EffectPickerSheet } from './EffectPickerSheet';
@@ -46,6 +47,8 @@ export function SegmentSheet({ editor, initialSegment, onClose }: SegmentSheetPr
   const light = getSegmentLight(segment, catalog);
   const effectName = catalog.get(effectId)?.name ?? 'Missing effect';
 
+  useAutosave(segment, () => editor.replaceSegment(segment));
+
   function saveAndClose() {
     editor.replaceSegment(segment);
     onClose();
@@ -62,7 +65,7 @@ export function SegmentSheet({ editor, initialSegment, onClose }: SegmentSheetPr
   }
 
   function pickEffect(pickedId: string) {
-    if (pickedId !== effectId) setOverrides(NO_OVERRIDES);
+    if (pickedId !== effectId) setOverrides(getInitialOverrides(pickedId, catalog));
     setEffectId(pickedId);
     setIsPickerOpen(false);
   }

@@ -16,8 +16,8 @@ export function UnsavedEditsGuard({ comboId, hasEdits }: UnsavedEditsGuardProps)
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasEdits, ({ data: { action } }) => {
-    // Save and Delete navigate before `hasEdits` has re-rendered. An editor under another screen
-    // cannot ask; its draft stays listed in Creator.
+    // Save navigates before `hasEdits` has re-rendered. An editor under another screen cannot
+    // ask; its draft stays listed in Creator.
     if (combos.hasDraft(comboId) && navigation.isFocused()) setBlockedAction(action);
     else navigation.dispatch(action);
   });

@@ -4,10 +4,12 @@ import { createComboItem } from '../../domain/library/comboItem';
 import { insertItem, moveItem } from '../../domain/lists';
 import { useServices } from '../../hooks/useServices';
 import { useStoreSelector, useStoreValue } from '../../hooks/useStoreValue';
+import { useAppNavigation } from '../routes';
 
 /** The combo in the editor. Every edit goes to the stored draft, so it survives the process. */
 export function useComboDraft(comboId: string) {
   const { combos, notifier, reportError } = useServices();
+  const navigation = useAppNavigation();
   const catalog = useStoreValue('catalog');
   const savedCombo = useStoreSelector('combos', (all) => all.find(({ id }) => id === comboId));
   const storedDraft = useStoreSelector('comboDrafts', (all) =>
@@ -48,7 +50,9 @@ export function useComboDraft(comboId: string) {
       ),
     removeSegment(index: number, segment: DraftSegment) {
       editSegments((segments) => segments.filter(({ key }) => key !== segment.key));
-      const action = { label: 'Undo', onPress: () => insertSegment(index, segment) };
+      // The toast outlasts the editor, whose draft is then saved or discarded.
+      const restoreSegment = () => navigation.isFocused() && insertSegment(index, segment);
+      const action = { label: 'Undo', onPress: restoreSegment };
       notifier.showNotice({ kind: 'info', message: 'Segment removed', action });
     },
   };

@@ -4,7 +4,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Card } from '../../components/layout/Card';
 import { CardHeader } from '../../components/layout/CardHeader';
 import { AppText } from '../../components/text/AppText';
-import { formatSlotUsage } from '../../domain/library/carSlot';
+import { formatCarSlotUsage } from '../../domain/library/carSlot';
 import { useResolvedCarSlots } from '../../hooks/selectors';
 import { useStoreSelector } from '../../hooks/useStoreValue';
 import { layoutStyles } from '../../theme/layoutStyles';
@@ -15,7 +15,7 @@ import { useOpenScreen } from './useOpenScreen';
 export function CarDisplayCard() {
   const openScreen = useOpenScreen();
   const slots = useResolvedCarSlots();
-  const usage = useStoreSelector('carSlots', formatSlotUsage);
+  const usage = useStoreSelector('carSlots', formatCarSlotUsage);
   const isEnabled = useStoreSelector('settings', (settings) => settings.isCarDisplayEnabled);
   const openCarSlots = () => openScreen('CarSlots');
 

@@ -54,6 +54,8 @@ export function CodeField({ label, code, error, onChange, ...inputProps }: CodeF
           aria-label={label}
           value={code}
           keyboardType="number-pad"
+          // Adds a Done button to the number pad of iOS, which has no key that closes it.
+          returnKeyType="done"
           autoComplete="off"
           autoCorrect={false}
           importantForAutofill="no"

@@ -3,7 +3,7 @@ import { CardHeader } from '../../components/layout/CardHeader';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowList } from '../../components/lists/RowList';
 import { SwitchRow } from '../../components/lists/SwitchRow';
-import { formatSlotUsage } from '../../domain/library/carSlot';
+import { formatCarSlotUsage } from '../../domain/library/carSlot';
 import { formatCount } from '../../domain/text';
 import { useServices } from '../../hooks/useServices';
 import { useStoreSelector, useStoreValue } from '../../hooks/useStoreValue';
@@ -13,7 +13,7 @@ export function CarCard() {
   const { settings } = useServices();
   const navigation = useAppNavigation();
   const vehicle = useStoreValue('vehicle');
-  const slotUsage = useStoreSelector('carSlots', formatSlotUsage);
+  const slotUsage = useStoreSelector('carSlots', formatCarSlotUsage);
   const isEnabled = useStoreSelector('settings', (value) => value.isCarDisplayEnabled);
   return (
     <Card>

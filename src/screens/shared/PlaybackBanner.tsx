@@ -1,13 +1,13 @@
 import { LinkButton } from '../../components/controls/LinkButton';
 import { Banner } from '../../components/feedback/Banner';
-import type { PauseReason } from '../../domain/combos/playback';
+import { BACKGROUND_PAUSE_MESSAGE, type PauseReason } from '../../domain/combos/playback';
 import { useIsConnected } from '../../hooks/selectors';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
 import { HelpLink } from './HelpLink';
 
 const PAUSE_TITLES: Record<PauseReason, string> = {
-  background: 'Combo paused; app must stay open',
+  background: BACKGROUND_PAUSE_MESSAGE,
   disconnected: 'Combo paused; the connection was lost',
   interrupted: 'Combo paused',
 };
@@ -47,12 +47,7 @@ export function PlaybackBanner() {
       );
     case 'stopped':
       return (
-        <Banner
-          tone="info"
-          icon="stop-circle"
-          title="Combo stopped"
-          message="The lights hold its last step."
-        >
+        <Banner tone="info" icon="stop-circle" title="Not playing from this phone">
           <LinkButton
             icon="play"
             label="Play again"

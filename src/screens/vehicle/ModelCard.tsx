@@ -10,12 +10,11 @@ import { formatZones, type ZoneId } from '../../domain/vehicle/zone';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { ZONE_COLOURS } from './zoneColours';
 
-/** Segments without a duration start together, and the endless last one keeps them from looping. */
 function createLegendSegments(zoneIds: readonly ZoneId[]): ResolvedSegment[] {
-  return zoneIds.map((zoneId, index) => ({
+  return zoneIds.map((zoneId) => ({
     light: createStaticLight(ZONE_COLOURS[zoneId]),
     zones: [zoneId],
-    durationSec: index === zoneIds.length - 1 ? Infinity : 0,
+    durationSec: Infinity,
   }));
 }
 

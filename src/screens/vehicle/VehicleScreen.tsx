@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Button } from '../../components/controls/Button';
 import { Screen } from '../../components/layout/Screen';
 import { ReorderableCard } from '../../components/lists/ReorderableCard';
 import { AppText } from '../../components/text/AppText';
@@ -9,14 +10,21 @@ import { useServices } from '../../hooks/useServices';
 import { HelpLink } from '../shared/HelpLink';
 import { InstalledZonesCard } from './InstalledZonesCard';
 import { ModelCard } from './ModelCard';
+import { useLightsUpdate } from './useLightsUpdate';
 import { VehiclePickerSheet } from './VehiclePickerSheet';
 import { WiringHeader } from './WiringHeader';
 import { ZoneRow } from './ZoneRow';
 import { ZoneSheet } from './zoneSheet/ZoneSheet';
 
+/** The key closes the sheets on a switch of controller, since they edit the previous one's vehicle. */
 export function VehicleScreen() {
+  return <VehicleEditor key={useInstallation().controller?.id} />;
+}
+
+function VehicleEditor() {
   const { settings } = useServices();
   const { controller, vehicle } = useInstallation();
+  const updateLights = useLightsUpdate();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [openZone, setOpenZone] = useState<Zone | null>(null);
 
@@ -26,7 +34,13 @@ export function VehicleScreen() {
 
   return (
     <>
-      <Screen title="Vehicle" hasOwnScroll>
+      <Screen
+        title="Vehicle"
+        footer={
+          updateLights && <Button icon="refresh" label="Update the lights" onPress={updateLights} />
+        }
+        hasOwnScroll
+      >
         <ReorderableCard
           items={vehicle.zones}
           getKey={({ id }) => id}

@@ -4,6 +4,8 @@ import {
   VEHICLE_MODELS,
   type VehicleModel,
 } from '../../data/vehicles/vehicleModels';
+import { formatCount } from '../../domain/text';
+import { getTotalLedCount } from '../../domain/vehicle/ledRange';
 import { areZonesEqual } from '../../domain/vehicle/vehicleEdits';
 import type { NamedVehicle, VehicleProfile } from '../../domain/vehicle/vehicleProfile';
 
@@ -35,7 +37,7 @@ export function listVehicleOptions(
     ...importedVehicles.map(({ name, profile }, index) => ({
       key: `imported/${index}`,
       name,
-      description: `From a backup · ${profile.model}`,
+      description: `From a backup · ${profile.model} · ${formatCount(getTotalLedCount(profile), 'LED')}`,
       profile,
       isSelected: profile.model === vehicle.model && areZonesEqual(profile.zones, vehicle.zones),
     })),

@@ -54,10 +54,10 @@ export function createBackup({ ports: { backupFiles }, stores }: ServiceContext)
     },
 
     async shareCombo({ id, name, segments }: ComboContent): Promise<void> {
-      assertComplete([customEffects, adjustments]);
+      assertComplete([customEffects]);
       const sharedAt = new Date().toISOString();
       const combo = { id, name, segments, createdAt: sharedAt, updatedAt: sharedAt };
-      const content = createSharedCombo(combo, customEffects.getState(), catalog.getState());
+      const content = createSharedCombo(combo, customEffects.getState());
       await backupFiles.shareFile(createFileName('combo', name), serializeBackup(content));
     },
 

@@ -29,8 +29,8 @@ export function createControllerRecords({ stores }: ServiceContext) {
     await stores.bootConfigs.save((configs) =>
       configs.filter((config) => config.controllerId !== controllerId),
     );
-    await stores.lastLights.save((lights) =>
-      lights?.controllerId === controllerId ? null : lights,
+    await stores.lastLights.save((states) =>
+      states.filter((state) => state.controllerId !== controllerId),
     );
     await stores.lastController.save((last) =>
       last.controllerId === controllerId ? { controllerId: null, shouldReconnect: false } : last,

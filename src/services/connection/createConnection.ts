@@ -31,7 +31,7 @@ export function createConnection(
     assertNoRunningJob(stores.firmwareJob.getState());
   }
 
-  function cancelConnection(): void {
+  function closeWithoutReconnect(): void {
     stores.lastController.update((last) => ({ ...last, shouldReconnect: false }));
     sessions.closeSession();
   }
@@ -56,13 +56,13 @@ export function createConnection(
 
     async disconnectController(): Promise<void> {
       assertNoUpdate();
-      cancelConnection();
+      closeWithoutReconnect();
     },
 
     async forgetController(controllerId: string): Promise<void> {
       assertNoUpdate();
       const activeControllerId = sessions.getControllerId() ?? stores.controller.getState()?.id;
-      if (activeControllerId === controllerId) cancelConnection();
+      if (activeControllerId === controllerId) closeWithoutReconnect();
       await records.deleteController(controllerId);
     },
 
@@ -79,7 +79,16 @@ export function createConnection(
       stores.connection.getState().state === 'connected' &&
       !isJobRunning(stores.firmwareJob.getState()),
 
-    cancelConnection,
+    /** Cancelling a new controller leaves the current one to reconnect. */
+    cancelConnection(): void {
+      if (sessions.getControllerId() === stores.controller.getState()?.id) closeWithoutReconnect();
+      else sessions.closeSession();
+    },
+
+    dismissError(): void {
+      if (stores.connection.getState().state === 'error') sessions.closeSession();
+    },
+
     submitPairingCode: sessions.submitPairingCode,
     renameController: records.renameController,
     bindController: records.bindController,

@@ -1,4 +1,4 @@
-import { lightStateSchema } from '../../domain/controller/lightState';
+import { findLightState, lightStateSchema } from '../../domain/controller/lightState';
 import { hasErrorCode } from '../../domain/errors/appError';
 import { getStateChange, parseStateReport, type StateChange } from '../../protocol/stateChange';
 import type { ServiceContext } from '../serviceContext';
@@ -13,10 +13,11 @@ export function startLightStateSync(
   function recordChange(change: StateChange | null): void {
     if (!change) return;
     const controllerId = sessions.getControllerId();
+    const previous = findLightState(stores.lastLights.getState(), controllerId);
     // The schema rejects a change without a session, and a partial one before the first full state.
-    stores.lastLights.update(
-      (lights) => lightStateSchema.safeParse({ ...lights, ...change, controllerId }).data ?? lights,
-    );
+    const next = lightStateSchema.safeParse({ ...previous, ...change, controllerId }).data;
+    if (!next) return;
+    stores.lastLights.update((states) => [...states.filter((state) => state !== previous), next]);
   }
 
   function rereadState(): void {

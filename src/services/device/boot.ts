@@ -60,7 +60,8 @@ export function createBoot(context: CommandContext) {
       throwIfRejected(reason, `Boot write to controllerId=${id}`);
       patchConfig(id, { state: 'writing' });
       try {
-        await client.sendCommand(createBootCommand(selection, vehicle));
+        const outputBrightness = stores.lights.getState()?.brightness;
+        await client.sendCommand(createBootCommand(selection, vehicle, outputBrightness));
       } catch (error) {
         patchConfig(id, { state: 'failed' });
         throw error;

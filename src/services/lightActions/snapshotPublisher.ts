@@ -1,4 +1,5 @@
 import { findBoundController } from '../../domain/controller/controller';
+import { findLightState } from '../../domain/controller/lightState';
 import type { LightActionResult, LightActionSource } from '../../domain/lightActions/lightAction';
 import { createWidgetSnapshot, type WidgetErrors } from '../../domain/lightActions/widgetSnapshot';
 import type { Stores } from '../../stores/createStores';
@@ -10,8 +11,7 @@ const DEBOUNCE_MS = 500;
 
 function readSnapshot(stores: Stores, errors: WidgetErrors) {
   const boundController = findBoundController(stores.controllers.getState());
-  const lastLights = stores.lastLights.getState();
-  const lights = lastLights?.controllerId === boundController?.id ? lastLights : null;
+  const lights = findLightState(stores.lastLights.getState(), boundController?.id);
   const appliedItem = lights?.itemId ? stores.catalog.getState().get(lights.itemId) : undefined;
   const items = readActionItems(stores);
   return createWidgetSnapshot({ ...items, boundController, lights, appliedItem, errors });

@@ -11,10 +11,12 @@ import {
   getInstallation,
   isPhoneTimed,
 } from '../../domain/library/eligibility';
-import type { ComboItem } from '../../domain/library/libraryItem';
+import type { Catalog, ComboItem } from '../../domain/library/libraryItem';
 import { createSegmentsCommand } from '../../protocol/lightCommands';
+import { createRunId } from '../../protocol/runId';
 import type { CommandContext } from '../commandContext';
 import { startComboStepper, type ComboStepper } from './comboStepper';
+import { holdWakeLockWhilePlaying, notifyOfBackgroundPause } from './playbackObservers';
 import type { Previewer } from './previewer';
 
 /** A combo whose first frame awaits its ack. */
@@ -27,10 +29,8 @@ interface PendingStart {
 export type ComboPlayer = ReturnType<typeof createComboPlayer>;
 
 /** Plays combos, and is the source of the `playback` store, which holds a phone-timed one. */
-export function createComboPlayer(
-  { ports, stores, client, connection, reportError }: CommandContext,
-  previewer: Previewer,
-) {
+export function createComboPlayer(context: CommandContext, previewer: Previewer) {
+  const { ports, stores, client, connection, reportError } = context;
   const pendingStarts = new Set<PendingStart>();
   let stepper: ComboStepper | undefined;
 
@@ -76,9 +76,15 @@ export function createComboPlayer(
     reportError(error);
   }
 
-  function startPlayback(combo: ComboItem, { id, vehicle }: Controller, elapsedMs: number): void {
+  function startPlayback(
+    combo: ComboItem,
+    runId: string,
+    { id, vehicle }: Controller,
+    elapsedMs: number,
+  ): void {
     const nextStepper = startComboStepper(client, {
       combo,
+      runId,
       vehicle,
       elapsedMs,
       // A step queued behind a new start of the same combo would merge into it.
@@ -94,13 +100,20 @@ export function createComboPlayer(
     const reason = getApplyRejectionReason(combo, getInstallation(controller));
     throwIfRejected(reason, `Playback of id=${combo.id}`);
     const needsSteps = isPhoneTimed(combo, controller);
-    const segments = needsSteps ? getCurrentSegments(combo.segments, elapsedMs) : combo.segments;
-    const command = createSegmentsCommand(combo.id, segments, controller.vehicle);
+    const { vehicle } = controller;
+    const command = needsSteps
+      ? createSegmentsCommand(
+          createRunId(combo.id),
+          getCurrentSegments(combo.segments, elapsedMs),
+          vehicle,
+        )
+      : createSegmentsCommand(combo.id, combo.segments, vehicle);
     const start = { comboId: combo.id, isStopped: false, isDiscarded: false };
     pendingStarts.add(start);
     try {
       await previewer.replacePreview(client.sendCommand(command));
-      if (needsSteps && !start.isDiscarded) startPlayback(combo, controller, elapsedMs);
+      stores.lastApply.set({ item: combo, startedAtMs: performance.now() });
+      if (needsSteps && !start.isDiscarded) startPlayback(combo, command.id, controller, elapsedMs);
       else setPlayback(null);
       if (start.isStopped) haltPlayback({ status: 'stopped' });
     } finally {
@@ -109,26 +122,34 @@ export function createComboPlayer(
     }
   }
 
+  async function resumePlayback(): Promise<void> {
+    const playback = stores.playback.getState();
+    if (playback?.status === 'paused') await playCombo(playback.combo, playback.elapsedMs);
+  }
+
+  /** After the owner saves an edit, Resume and "Play again" play the saved combo. */
+  function followSavedEdit(catalog: Catalog, previousCatalog: Catalog): void {
+    const playback = stores.playback.getState();
+    if (!playback) return;
+    const combo = catalog.get(playback.combo.id);
+    if (combo?.kind === 'combo' && combo !== previousCatalog.get(combo.id)) {
+      stores.playback.set({ ...playback, combo });
+    }
+  }
+
+  stores.catalog.subscribe(followSavedEdit);
   stores.lights.subscribe(updatePlayback);
   stores.connection.subscribe(updatePlayback);
   stores.vehicle.subscribe(updatePlayback);
   stores.preview.subscribe(updatePlayback);
   stores.firmwareJob.subscribe(updatePlayback);
   ports.lifecycle.onForegroundChange(updatePlayback);
-  stores.playback.subscribe((playback, previousPlayback) => {
-    const isPlaying = playback?.status === 'playing';
-    if (isPlaying === (previousPlayback?.status === 'playing')) return;
-    if (isPlaying) ports.wakeLock.acquire('combo').catch(reportError);
-    else ports.wakeLock.release('combo').catch(reportError);
-  });
+  holdWakeLockWhilePlaying(context);
+  notifyOfBackgroundPause(context, resumePlayback);
 
   return {
     playCombo,
-
-    async resumePlayback(): Promise<void> {
-      const playback = stores.playback.getState();
-      if (playback?.status === 'paused') await playCombo(playback.combo, playback.elapsedMs);
-    },
+    resumePlayback,
 
     /** The lights hold the current step. */
     stopPlayback(): void {

@@ -7,6 +7,7 @@ import type { ControllerClient } from '../connection/controllerClient';
 
 interface StepperOptions {
   combo: ComboItem;
+  runId: string;
   vehicle: VehicleProfile;
   /** The position whose lights the controller already shows. */
   elapsedMs: number;
@@ -22,7 +23,7 @@ export type ComboStepper = ReturnType<typeof startComboStepper>;
  */
 export function startComboStepper(
   client: ControllerClient,
-  { combo, vehicle, elapsedMs, isSuspended, onError }: StepperOptions,
+  { combo, runId, vehicle, elapsedMs, isSuspended, onError }: StepperOptions,
 ) {
   const startedAtMs = performance.now() - elapsedMs;
   let sentStepMs = Math.floor(elapsedMs);
@@ -38,7 +39,7 @@ export function startComboStepper(
     const segments = getCurrentSegments(combo.segments, dueStepMs, maxAgeMs);
     sentStepMs = dueStepMs;
     isAwaitingAck = true;
-    client.sendCommand({ ...createSegmentsCommand(combo.id, segments, vehicle), merge: true }).then(
+    client.sendCommand({ ...createSegmentsCommand(runId, segments, vehicle), merge: true }).then(
       () => {
         isAwaitingAck = false;
         sendDueSteps();

@@ -1,5 +1,5 @@
 import { getVisibleBrightness } from '../../domain/controller/lightState';
-import type { Overrides } from '../../domain/effects/light';
+import type { Light, Overrides } from '../../domain/effects/light';
 import { throwIfRejected } from '../../domain/errors/appError';
 import { getLightToApply } from '../../domain/library/effectItem';
 import { getApplyRejectionReason, getInstallation } from '../../domain/library/eligibility';
@@ -44,11 +44,12 @@ export function createLighting(
     return getLightToApply(effect, overrides, stores.lights.getState()?.brightness);
   }
 
-  function recordApply(item: LibraryItem): void {
+  function recordApply(item: EffectItem): void {
     stores.lastApply.set({ item, startedAtMs: performance.now() });
   }
 
-  async function sendEffect(item: EffectItem, overrides: Overrides, coalesceKey?: string) {
+  /** `createLight` is called when the command reaches the head of the queue. */
+  async function sendEffect(item: EffectItem, createLight: () => Light, coalesceKey?: string) {
     const controller = connection.requireController();
     const reason = getApplyRejectionReason(item, getInstallation(controller));
     throwIfRejected(reason, `Apply of id=${item.id}`);
@@ -56,16 +57,26 @@ export function createLighting(
     function createCommand() {
       // The controller does not restart the animation of the effect that it already shows.
       restartsAnimation = stores.lights.getState()?.itemId !== item.id;
-      return createEffectCommand(item.id, getLight(item, overrides), controller.vehicle);
+      return createEffectCommand(item.id, createLight(), controller.vehicle);
     }
     const request = client.sendCommand(createCommand, { coalesceKey });
     await trackChange({ on: true, itemId: item.id }, previewer.replacePreview(request));
     if (restartsAnimation) recordApply(item);
   }
 
+  async function applyEffect(item: EffectItem, overrides: Overrides): Promise<void> {
+    const light = getLight(item, overrides);
+    // Only a change of pattern restarts the current effect, and with it the run time.
+    const needsRestart = light.runTimeSec !== null && stores.lights.getState()?.itemId === item.id;
+    await Promise.all([
+      needsRestart && sendEffect(item, () => ({ ...light, pattern: 'static', runTimeSec: null })),
+      sendEffect(item, () => getLight(item, overrides)),
+    ]);
+    if (needsRestart) recordApply(item);
+  }
+
   async function applyCombo(item: ComboItem): Promise<void> {
     await trackChange({ on: true, itemId: item.id }, comboPlayer.playCombo(item));
-    recordApply(item);
     // A combo's frame has no output brightness, so raising it takes a command of its own.
     if (stores.lights.getState()?.brightness === 0) await raiseBrightness();
   }
@@ -78,11 +89,6 @@ export function createLighting(
     );
   }
 
-  async function applyEffect(item: EffectItem, overrides: Overrides, coalesceKey?: string) {
-    await sendEffect(item, overrides, coalesceKey);
-    effects.saveAdjustment(item.id, overrides);
-  }
-
   async function setBrightness(brightness: number): Promise<void> {
     connection.requireController();
     await client.sendCommand(createBrightnessCommand(brightness), { coalesceKey: 'brightness' });
@@ -91,11 +97,13 @@ export function createLighting(
   return {
     /** Applies an item as it is saved, as a tile, a slot or a voice action does. */
     applyItem: (item: LibraryItem): Promise<void> =>
-      item.kind === 'effect' ? sendEffect(item, item.adjustment) : applyCombo(item),
+      item.kind === 'effect' ? applyEffect(item, item.adjustment) : applyCombo(item),
 
     /** Applies an effect with `overrides`, and remembers them as its adjustment. */
-    applyAdjustedEffect: (item: EffectItem, overrides: Overrides): Promise<void> =>
-      applyEffect(item, overrides),
+    async applyAdjustedEffect(item: EffectItem, overrides: Overrides): Promise<void> {
+      await applyEffect(item, overrides);
+      effects.saveAdjustment(item.id, overrides);
+    },
 
     /** Makes the lights follow a drag of `control`, if they are showing `item`. */
     async followAdjustment(item: EffectItem, overrides: Overrides, control: string): Promise<void> {
@@ -103,7 +111,10 @@ export function createLighting(
       if (stores.preview.getState()?.id === item.id) {
         await previewer.adjustPreview(getLight(item, overrides), coalesceKey);
       } else if (connection.canSendCommand() && willShowItem(item)) {
-        await applyEffect(item, overrides, coalesceKey);
+        // Another control must not bring back a saved brightness that the owner has since changed.
+        const brightness = control === 'brightness' ? overrides.brightness : undefined;
+        await sendEffect(item, () => getLight(item, { ...overrides, brightness }), coalesceKey);
+        effects.saveAdjustment(item.id, overrides);
       }
     },
 

@@ -1,4 +1,3 @@
-import { getPhoneTimedReason } from '../../domain/combos/phoneTimed';
 import {
   PREVIEW_SEC,
   getRemainingSec,
@@ -97,10 +96,10 @@ export function createPreviewer({ stores, client, connection, reportError }: Com
       await startPreview(createEffectCommand(item.id, light, requireVehicle(item)));
     },
 
+    /** Shows the start of the combo, as far as the controller can time it. */
     async previewCombo(item: ComboItem): Promise<void> {
-      const segments = trimToPreview(item.segments);
-      const reason = getPhoneTimedReason(segments, connection.requireController());
-      throwIfRejected(reason, `Preview of id=${item.id}`);
+      const { maxSegments } = connection.requireController().capabilities;
+      const segments = trimToPreview(item.segments).slice(0, maxSegments);
       await startPreview(createSegmentsCommand(item.id, segments, requireVehicle(item)));
     },
 

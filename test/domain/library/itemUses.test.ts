@@ -7,7 +7,8 @@ const RECORDS = {
   carSlots: [{ index: 1, ref: REF }],
   bootConfigs: [{ controllerId: 'first', animationRef: null, postBootRef: REF }],
   controllers: [{ id: 'first', name: 'Front grille' }],
-  combos: [{ name: 'Night', segments: [createSegment({ effectId: REF.id })] }],
+  comboDrafts: [{ id: 'c_draft', name: '', segments: [createSegment({ effectId: REF.id })] }],
+  combos: [{ id: 'c_night', name: 'Night', segments: [createSegment({ effectId: REF.id })] }],
 };
 
 it('lists every kind of use', () => {
@@ -15,6 +16,7 @@ it('lists every kind of use', () => {
     'Favorites',
     'Car slot 2',
     'Boot selection of Front grille',
+    'Combo “New combo”, where Lights Off replaces it',
     'Combo “Night”, where Lights Off replaces it',
   ]);
 });

@@ -69,6 +69,17 @@ describe('controls', () => {
     expect(screen.getByText('Enter a hex colour, such as #FF0040')).toBeOnTheScreen();
   });
 
+  it('does not keep the colour of the first three digits of an unfinished entry', async () => {
+    const harness = await openConnectedDetail('Static Blue', 'Static');
+    const { colours } = getItem(harness, 'e_static_blue').light;
+
+    await enterText('Hex colour', 'ff0');
+    await enterText('Hex colour', 'ff00');
+    await pressButton('Apply');
+
+    expect(harness.controller.getLightAt(0).colours).toEqual(colours);
+  });
+
   it('refuses a seventh colour', async () => {
     await openConnectedDetail('Spectrum');
 

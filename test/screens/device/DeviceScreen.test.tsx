@@ -105,15 +105,15 @@ it('returns to Device after adding another controller', async () => {
   expect(getButton(/^Switch to Front grille/)).toBeOnTheScreen();
 });
 
-it('offers the current controller again after another failed to connect', async () => {
+it('reconnects the current controller after another failed to connect', async () => {
   await renderConnectedDevice(({ controllers }) =>
     controllers.old.setFault('caps', { kind: 'error', code: 'busy' }),
   );
   await pressButton(/^Add another controller/);
   await connectFromScan('Underglow kit');
-  await pressButton('Back');
 
-  await pressButton('Use Front grille');
+  await pressButton('Back');
+  await advanceApp(1_000);
 
   expectText('Connected · Strong signal');
 });

@@ -12,7 +12,7 @@ import {
   restartApp,
   runInApp,
 } from '../../support/app';
-import { openNewCombo } from '../../support/editor';
+import { addSegment, openNewCombo } from '../../support/editor';
 import { createSegment, createVehicle } from '../../support/factories';
 import { getFrames, saveCombo } from '../../support/services';
 
@@ -110,6 +110,16 @@ describe('segments', () => {
     ]);
   });
 
+  it('starts a segment with the adjusted colours of its effect', async () => {
+    const harness = await openNight();
+    const adjustment = { colours: ['#00FF00'], brightness: 30 };
+    await runInApp(() => harness.services.effects.saveAdjustment('e_ember', adjustment));
+
+    await addSegment('Ember');
+
+    expect((await saveAndGetSegments(harness))[2].overrides).toEqual({ colours: ['#00FF00'] });
+  });
+
   it('inserts a duplicate after its segment', async () => {
     const harness = await openNight();
     await pressButton(/^Static Blue,/);
@@ -164,7 +174,7 @@ describe('timeline', () => {
     await pressButton('Pause timeline');
     await advanceApp(2_000);
 
-    expect(screen.getByText('0:02 / 0:10')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Timeline')).toHaveAccessibilityValue({ text: '0:02 / 0:10' });
   });
 });
 
@@ -198,6 +208,26 @@ describe('unsaved edits', () => {
     await pressButton(/^Night,/);
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Night');
+  });
+
+  it('stores the edits of a segment sheet that is still open', async () => {
+    const { stores } = await openNight();
+    await pressButton(/^Static Blue,/);
+
+    await enterText('Duration', '42');
+    await advanceApp(300);
+
+    expect(stores.comboDrafts.getState()[0].segments[0].durationSec).toBe(42);
+  });
+
+  it('ignores Undo after the edits were discarded', async () => {
+    const { stores } = await openNight();
+    for (const name of [/^Static Blue,/, 'Remove segment', 'Back', 'Discard'])
+      await pressButton(name);
+
+    await pressButton('Undo');
+
+    expect(stores.comboDrafts.getState()).toEqual([]);
   });
 
   it('offers the draft in Creator after the process was killed', async () => {

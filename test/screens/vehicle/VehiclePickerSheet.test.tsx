@@ -52,7 +52,7 @@ describe('the vehicle picker', () => {
   it('applies an imported profile that is found by its name', async () => {
     const importedVehicles = [{ name: 'Weekend car', profile: MEASURED_VEHICLE }];
     const harness = await searchModels('weekend', { importedVehicles });
-    await pressControl('radio', 'Weekend car, From a backup · Test sedan');
+    await pressControl('radio', /^Weekend car, From a backup · Test sedan/);
     expect(getVehicle(harness)).toEqual(MEASURED_VEHICLE);
   });
 });

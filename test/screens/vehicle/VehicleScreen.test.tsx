@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_VEHICLE } from '../../../src/data/vehicles/defaultVehicle';
-import { pressButton, pressControl } from '../../support/app';
+import { pressButton, pressControl, runInApp } from '../../support/app';
 import { createVehicle } from '../../support/factories';
+import { connectController, getItem } from '../../support/services';
 import { getVehicle, openVehicleScreen } from './harness';
 
 const TWO_ZONE_VEHICLE = createVehicle({ underglow: 120, grille: 77 });
@@ -64,4 +65,23 @@ describe('the Vehicle screen', () => {
     await pressControl('checkbox', 'Dashboard');
     expect(screen.queryByText(/drives up to/)).toBeNull();
   });
+});
+
+it('closes the zone sheet when the controller is switched', async () => {
+  const harness = await openVehicleScreen({ controllerKey: 'full' });
+  await pressButton(/^Grille,/);
+
+  await runInApp(() => connectController(harness, harness.controllers.old));
+
+  expect(screen.queryByLabelText('LED count')).toBeNull();
+});
+
+it('applies the running effect again with the new LED ranges', async () => {
+  const harness = await openVehicleScreen({ vehicle: TWO_ZONE_VEHICLE, controllerKey: 'full' });
+  await runInApp(() => harness.services.lighting.applyItem(getItem(harness, 'e_static_blue')));
+  await pressButton('Grille only');
+
+  await pressButton('Update the lights');
+
+  expect(harness.controller.getLightAt(0).ranges).toEqual([[0, 77, false]]);
 });

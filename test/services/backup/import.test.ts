@@ -165,3 +165,13 @@ describe('limits', () => {
     );
   });
 });
+
+it('asks before it adjusts an effect that is a favorite here', async () => {
+  const harness = await startServices();
+  addFavorites(harness, ['e_orchid']);
+  const adjustments = [{ effectId: 'e_orchid', overrides: { speed: 9 } }];
+
+  const plan = await prepareImport(harness, createFile({ adjustments }));
+
+  expect(plan.conflicts.adjustments).toEqual(adjustments);
+});

@@ -21,8 +21,8 @@ it.each([...LIBRARY_KEYS, 'controllers', 'defaultVehicle', 'importedVehicles'])(
   },
 );
 
-it('refuses to share a combo when the adjustments could not be read', async () => {
-  const harness = await startWithReadFault('adjustments');
+it('refuses to share a combo when the custom effects could not be read', async () => {
+  const harness = await startWithReadFault('customEffects');
   const { combo } = await saveCombo(harness);
   await expect(harness.services.backup.shareCombo(combo)).rejects.toMatchObject(UNREADABLE_ERROR);
 });

@@ -124,3 +124,24 @@ it('does not replay a command that the link loss interrupted', async () => {
 
   expect(getFrames(controller, 'power')).toHaveLength(1);
 });
+
+it('returns to the current controller when the code prompt of a new one is cancelled', async () => {
+  const harness = await startConnectedServices();
+  await harness.services.connection.connectController(harness.controllers.coded);
+
+  harness.services.connection.cancelConnection();
+  await advanceTimers(1_000);
+
+  expect(getConnectionState(harness)).toBe('connected');
+});
+
+it('returns to the current controller when the error of a new one is dismissed', async () => {
+  const harness = await startConnectedServices();
+  harness.controllers.old.setFault('caps', { kind: 'error', code: 'busy' });
+  await captureError(harness.services.connection.connectController(harness.controllers.old));
+
+  harness.services.connection.dismissError();
+  await advanceTimers(1_000);
+
+  expect(getConnectionState(harness)).toBe('connected');
+});

@@ -173,3 +173,12 @@ describe('a written sequence', () => {
     expect(getStatus(harness)).toBe('outdated');
   });
 });
+
+it('writes the follow-on effect at the output brightness', async () => {
+  const harness = await startConnectedServices();
+  await harness.services.lighting.setBrightness(20);
+
+  await writeBootSequence(harness);
+
+  expect(harness.controller.getBootSequence().postBoot.bri).toBe(20);
+});

@@ -1,5 +1,5 @@
 import { createSegment, createSegments, createVehicle } from '../../support/factories';
-import { saveCombo, startServices } from '../../support/services';
+import { getItem, restartServices, saveCombo, startServices } from '../../support/services';
 import { createComboDraft } from '../../../src/domain/combos/comboDraft';
 import { advanceTimers } from '../../support/timers';
 
@@ -68,4 +68,13 @@ it('refuses a draft of 25 segments', async () => {
   expect(() => services.combos.startCombo({ name: 'Long', segments: createSegments(25) })).toThrow(
     expect.objectContaining({ code: 'segment_limit' }),
   );
+});
+
+it('does not change a saved combo when its effect is adjusted', async () => {
+  const harness = await startServices();
+  const { id, segments } = await saveCombo(harness);
+
+  harness.services.effects.saveAdjustment('e_static_blue', { colours: ['#FF0000'] });
+
+  expect(getItem(await restartServices(harness), id).segments).toEqual(segments);
 });

@@ -49,14 +49,14 @@ describe('content', () => {
     });
   });
 
-  it('does not show the lights of a controller that is not bound', async () => {
+  it('keeps the lights of the bound controller while another is connected', async () => {
     const harness = await startBoundServices();
     await connectController(harness, harness.controllers.old);
     await harness.services.lighting.applyItem(getItem(harness, 'e_static_blue'));
 
     expect(await waitForSnapshot(harness)).toMatchObject({
       title: 'Prowlight',
-      statusText: 'Grille',
+      statusText: 'Off · 80%',
     });
   });
 

@@ -1,10 +1,12 @@
+import { createRunId } from '../../../src/protocol/runId';
 import { createVehicle } from '../../support/factories';
-import { connectController } from '../../support/services';
+import { connectController, getFrames } from '../../support/services';
 import { createApplyCommand } from '../../support/simulator';
 import { advanceTimers, captureError } from '../../support/timers';
 import {
   BUSY_FAULT,
   LOST_ACK_FAULT,
+  createNumberedSegments,
   getSegmentNumbers,
   getStepFrames,
   savePhoneTimedCombo,
@@ -235,4 +237,25 @@ describe('a start that awaits its ack', () => {
 
     expect(getSegmentNumbers(harness)).toEqual([1, null]);
   });
+});
+
+it('stops when another phone starts the same combo', async () => {
+  const harness = await startPlayback();
+  const [startFrame] = getFrames(harness.controller, 'apply');
+
+  harness.controller.receiveFromOtherPhone({ ...startFrame, id: createRunId(harness.combo.id) });
+  await advanceTimers(5_000);
+
+  expect(harness.stores.playback.getState()).toBeNull();
+});
+
+it('resumes the saved edit of a paused combo', async () => {
+  const harness = await startPlayback();
+  changeLedCount(harness);
+  const segments = createNumberedSegments(9).reverse();
+  await harness.services.combos.saveCombo({ ...harness.combo.combo, segments });
+
+  await harness.comboPlayer.resumePlayback();
+
+  expect(getSegmentNumbers(harness)).toEqual([9, null]);
 });

@@ -222,3 +222,24 @@ describe('dragging a control of the detail sheet', () => {
     expect(harness.controller.getState().on).toBe(false);
   });
 });
+
+it('changes the pattern to restart the run time of the current effect', async () => {
+  const harness = await startLighting();
+  const strobe = getItem(harness, 'e_white_strobe');
+  await harness.lighting.applyItem(strobe);
+
+  await harness.lighting.applyItem(strobe);
+
+  const patterns = getFrames(harness.controller, 'apply').map(({ pattern }) => pattern);
+  expect(patterns).toEqual(['strobe', 'static', 'strobe']);
+});
+
+it('keeps the output brightness during a drag of another control', async () => {
+  const { lighting, controller, blue } = await startLighting();
+  await lighting.applyAdjustedEffect(blue, { brightness: 100 });
+  await lighting.setBrightness(15);
+
+  await lighting.followAdjustment(blue, { brightness: 100, speed: 9 }, 'speed');
+
+  expect(controller.getState().bri).toBe(15);
+});

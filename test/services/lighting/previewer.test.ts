@@ -197,3 +197,11 @@ describe('zone test', () => {
     expect(getFrames(controller, 'apply')).toHaveLength(2);
   });
 });
+
+it('previews as many short segments as the controller can time', async () => {
+  const harness = await startLighting();
+
+  await harness.previewer.previewCombo(await savePhoneTimedCombo(harness, { durationSec: 1 }));
+
+  expect(getFrames(harness.controller, 'apply')[0].segments).toHaveLength(8);
+});

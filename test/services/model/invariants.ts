@@ -1,3 +1,4 @@
+import { parseItemId } from '../../../src/protocol/runId';
 import { TEST_PAIRING_CODE } from '../../../dev/simulator/controllers';
 import { getPlaybackElapsedMs } from '../../../src/domain/combos/playback';
 import { getZoneLights } from '../../../src/domain/combos/timeline';
@@ -78,7 +79,12 @@ function assertLights(system) {
   if (state !== 'connected') return;
   const controller = Object.values(controllers).find(({ id }) => id === target.id);
   const { on, bri, id } = controller.getState();
-  const expectedLights = { controllerId: target.id, on, brightness: bri, itemId: id };
+  const expectedLights = {
+    controllerId: target.id,
+    on,
+    brightness: bri,
+    itemId: id && parseItemId(id),
+  };
   expect(stores.lights.getState()).toEqual(expectedLights);
   assertPlaybackLights(system, controller);
 }

@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { Adjustable } from '../../../components/controls/Adjustable';
 import { AppText } from '../../../components/text/AppText';
 import type { PreviewClock } from '../../../components/vehicle/usePreviewClock';
-import { clampToRange } from '../../../domain/limits';
 import { formatClockTime } from '../../../domain/text';
 import { layoutStyles } from '../../../theme/layoutStyles';
-
-const SEEK_STEP_COUNT = 20;
 
 interface TimelinePositionProps {
   clock: PreviewClock;
@@ -30,31 +28,24 @@ export function TimelinePosition({
     },
   );
 
-  function seekBy(direction: 1 | -1) {
-    const nextSec = positionSec + direction * Math.ceil(totalSec / SEEK_STEP_COUNT);
+  function seekTo(nextSec: number) {
     setPlaying(false);
-    elapsedMs.set(clampToRange(nextSec, { min: 0, max: totalSec - 1 }) * 1000);
+    elapsedMs.set(nextSec * 1000);
   }
 
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label="Timeline"
-      aria-valuemin={0}
-      aria-valuemax={totalSec}
-      aria-valuenow={positionSec}
-      aria-valuetext={text}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        seekBy(nativeEvent.actionName === 'increment' ? 1 : -1)
-      }
+    <Adjustable
+      label="Timeline"
+      value={positionSec}
+      valueText={text}
+      range={{ min: 0, max: totalSec - 1 }}
+      onChange={seekTo}
       style={[layoutStyles.touchTarget, styles.position]}
     >
       <AppText variant="label" style={styles.digits}>
         {text}
       </AppText>
-    </View>
+    </Adjustable>
   );
 }
 

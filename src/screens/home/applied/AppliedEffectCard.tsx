@@ -70,5 +70,5 @@ export function AppliedEffectCard() {
 const styles = StyleSheet.create({
   // The slider's touch target already has space below its track.
   card: { paddingBottom: 2 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 125 },
+  title: { flexGrow: 1, flexBasis: 125 },
 });

@@ -16,6 +16,7 @@ export function useAppliedItem(): AppliedItem {
   const lastApply = useStoreValue('lastApply');
   if (lastApply?.item.id !== itemId) return { itemId, item: savedItem, startedAtMs: null };
   // The car shows a combo as it was sent, whereas an effect follows its adjustment.
-  const item = savedItem?.kind === 'effect' ? savedItem : lastApply.item;
+  const sentItem = { ...lastApply.item, name: savedItem?.name ?? lastApply.item.name };
+  const item = savedItem?.kind === 'effect' ? savedItem : sentItem;
   return { itemId, item, startedAtMs: lastApply.startedAtMs };
 }

@@ -11,7 +11,7 @@ import { useOpenHomeSheet } from '../homeSheet';
 import { useOpenScreen } from '../useOpenScreen';
 import { AddFavoriteTile, FavoriteTile } from './FavoriteTile';
 
-const MIN_COLUMN_WIDTH = 64;
+const MIN_COLUMN_WIDTH = 72;
 const COLUMN_COUNT_RANGE = { min: 2, max: 4 };
 const CELL_PADDING = 5;
 

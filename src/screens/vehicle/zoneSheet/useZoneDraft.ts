@@ -2,9 +2,14 @@ import { useState } from 'react';
 import { getZoneTestId } from '../../../domain/controller/preview';
 import { getLedLimitReason } from '../../../domain/library/eligibility';
 import { LED_COUNT_RANGE, parseInteger } from '../../../domain/limits';
-import { getEditRejectionReason, replaceZone } from '../../../domain/vehicle/vehicleEdits';
+import {
+  areZonesEqual,
+  getEditRejectionReason,
+  replaceZone,
+} from '../../../domain/vehicle/vehicleEdits';
 import type { Zone } from '../../../domain/vehicle/zone';
 import { useInstallation } from '../../../hooks/selectors';
+import { useAutosave } from '../../../hooks/useAutosave';
 import { useServices } from '../../../hooks/useServices';
 import { usePreviewControl } from '../../shared/usePreviewControl';
 
@@ -45,8 +50,10 @@ export function useZoneDraft(savedZone: Zone) {
   /** A count that is still invalid keeps its saved value. */
   function saveDraft() {
     const { vehicle } = draft.canSave ? draft : parseDraft(String(savedZone.ledCount));
-    settings.setVehicle(vehicle);
+    if (!areZonesEqual(vehicle.zones, installation.vehicle.zones)) settings.setVehicle(vehicle);
   }
+
+  useAutosave([ledCountText, reversed], saveDraft);
 
   return { ...draft, ledCountText, zoneTest, changeLedCount, setReversed, saveDraft };
 }
