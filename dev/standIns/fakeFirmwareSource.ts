@@ -1,5 +1,4 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from 'js-sha256';
 import { createOperation } from '../../src/adapters/bluetooth/operation';
 import { AppError } from '../../src/domain/errors/appError';
 import type { FirmwareManifest } from '../../src/domain/firmware/manifest';
@@ -82,7 +81,7 @@ export function createFakeFirmwareSource() {
       if (!bytes) throw new Error(`No file at fileUri=${fileUri}`);
       return bytes;
     },
-    computeSha256: async (bytes) => bytesToHex(sha256(bytes)),
+    computeSha256: async (bytes) => sha256(bytes),
     async deleteImage(fileUri) {
       files.delete(fileUri);
     },

@@ -1,5 +1,4 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from 'js-sha256';
 import { toByteArray } from 'base64-js';
 import type { Command } from '../../../src/protocol/commands';
 import { CommandError, type AckFields } from './commandError';
@@ -51,7 +50,7 @@ export class FirmwareReceiver {
   endTransfer(phoneId: string): FirmwareImage {
     const { version, bytes, expectedSha256 } = this.getTransfer(phoneId);
     this.transfer = null;
-    if (bytesToHex(sha256(bytes)) !== expectedSha256) throw new CommandError('image_rejected');
+    if (sha256(bytes) !== expectedSha256) throw new CommandError('image_rejected');
     return { version, bytes };
   }
 

@@ -25,6 +25,7 @@ export function SheetList<T>({
       <View style={styles.search}>{searchField}</View>
       <FlatList
         data={items}
+        windowSize={5}
         keyExtractor={getKey}
         renderItem={({ item }) => renderRow(item)}
         ItemSeparatorComponent={Divider}

@@ -28,6 +28,7 @@ export function CreatorScreen() {
       >
         <FlatList
           data={items}
+          windowSize={5}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <Card style={styles.comboCard}>

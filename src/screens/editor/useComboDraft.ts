@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { createComboDraft, getDraftTitle, type DraftSegment } from '../../domain/combos/comboDraft';
 import { createId } from '../../domain/ids';
 import { createComboItem } from '../../domain/library/comboItem';
@@ -16,6 +17,13 @@ export function useComboDraft(comboId: string) {
     all.find(({ id }) => id === comboId),
   );
   const draft = storedDraft ?? createComboDraft(comboId, savedCombo);
+
+  // Resolved without the name, so that typing it does not redraw the preview and the timeline.
+  const { segments: draftSegments } = draft;
+  const unnamedItem = useMemo(
+    () => createComboItem({ id: comboId, name: '', segments: draftSegments }, catalog),
+    [catalog, comboId, draftSegments],
+  );
 
   function editSegments(getNextSegments: (segments: DraftSegment[]) => DraftSegment[]) {
     try {
@@ -37,7 +45,7 @@ export function useComboDraft(comboId: string) {
 
   return {
     draft,
-    item: createComboItem({ ...draft, name: getDraftTitle(draft) }, catalog),
+    item: { ...unnamedItem, name: getDraftTitle(draft) },
     isSaved: savedCombo !== undefined,
     hasEdits: storedDraft !== undefined,
     insertSegment,

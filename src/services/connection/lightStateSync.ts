@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { findLightState, lightStateSchema } from '../../domain/controller/lightState';
 import { hasErrorCode } from '../../domain/errors/appError';
 import { getStateChange, parseStateReport, type StateChange } from '../../protocol/stateChange';
@@ -16,7 +17,7 @@ export function startLightStateSync(
     const previous = findLightState(stores.lastLights.getState(), controllerId);
     // The schema rejects a change without a session, and a partial one before the first full state.
     const next = lightStateSchema.safeParse({ ...previous, ...change, controllerId }).data;
-    if (!next) return;
+    if (!next || shallow(next, previous)) return;
     stores.lastLights.update((states) => [...states.filter((state) => state !== previous), next]);
   }
 

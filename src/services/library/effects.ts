@@ -10,8 +10,14 @@ import type { ServiceContext } from '../serviceContext';
 
 export type Effects = ReturnType<typeof createEffects>;
 
+/** Longer than the interval between a drag's acks. */
+const DRAG_END_DELAY_MS = 200;
+
 export function createEffects({ stores }: ServiceContext) {
+  const dragTimers = new Map<string, ReturnType<typeof setTimeout>>();
+
   function saveAdjustment(effectId: string, overrides: Overrides): void {
+    clearTimeout(dragTimers.get(effectId));
     const item = findEffectItem(stores.catalog.getState(), effectId);
     if (!item || item.adjustment === overrides) return;
     stores.adjustments.update((adjustments) => setAdjustment(adjustments, effectId, overrides));
@@ -27,6 +33,13 @@ export function createEffects({ stores }: ServiceContext) {
   return {
     saveAdjustment,
     assertCanAddEffect,
+
+    /** Saves once the drag rests, because a save re-renders everything that shows the effect. */
+    saveDraggedAdjustment(effectId: string, overrides: Overrides): void {
+      clearTimeout(dragTimers.get(effectId));
+      const timer = setTimeout(() => saveAdjustment(effectId, overrides), DRAG_END_DELAY_MS);
+      dragTimers.set(effectId, timer);
+    },
 
     /** Resolves with the id of the new custom effect. */
     async saveAsNewEffect(source: EffectItem, overrides: Overrides, name: string): Promise<string> {

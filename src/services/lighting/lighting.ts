@@ -114,7 +114,7 @@ export function createLighting(
         // Another control must not bring back a saved brightness that the owner has since changed.
         const brightness = control === 'brightness' ? overrides.brightness : undefined;
         await sendEffect(item, () => getLight(item, { ...overrides, brightness }), coalesceKey);
-        effects.saveAdjustment(item.id, overrides);
+        effects.saveDraggedAdjustment(item.id, overrides);
       }
     },
 

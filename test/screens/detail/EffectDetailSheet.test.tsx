@@ -111,6 +111,7 @@ describe('controls', () => {
     const { controller } = await openConnectedDetail();
     await pressButton('Apply');
     await dragSlider('Speed', 7);
+    await advanceApp(200);
     controller.setFault('apply', { kind: 'error', code: 'busy' });
 
     await dragSlider('Speed', 9);

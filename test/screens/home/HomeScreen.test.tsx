@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BUILT_IN_EFFECTS } from '../../../src/data/effects/builtInEffects';
 import {
   advanceApp,
   dragSlider,
@@ -60,6 +61,21 @@ describe('favorites', () => {
     await pressButton('Welcome');
 
     expect(getButton('Use at start-up')).toBeOnTheScreen();
+  });
+
+  it('shows a 24th favorite after "Show all"', async () => {
+    const effects = BUILT_IN_EFFECTS.slice(0, 24);
+    await renderApp((harness) =>
+      addFavorites(
+        harness,
+        effects.map(({ id }) => id),
+      ),
+    );
+    expect(screen.queryByText(effects[23].name)).toBeNull();
+
+    await pressButton('Show all 24');
+
+    expect(getButton(effects[23].name)).toBeOnTheScreen();
   });
 
   it('moves a favorite without a drag', async () => {

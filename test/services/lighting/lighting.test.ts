@@ -177,6 +177,7 @@ describe('dragging a control of the detail sheet', () => {
     const harness = await startWithBlue();
 
     await dragSpeed(harness, harness.blue, [2, 3, 4]);
+    await advanceTimers(200);
 
     expect(getItem(harness, harness.blue.id).adjustment).toEqual({ speed: 4 });
   });
@@ -186,6 +187,7 @@ describe('dragging a control of the detail sheet', () => {
     harness.controller.setFault('apply', BUSY_FAULT);
 
     await captureError(dragSpeed(harness, harness.blue));
+    await advanceTimers(200);
 
     expect(getItem(harness, harness.blue.id).adjustment).toEqual({ speed: 1 });
   });

@@ -14,6 +14,8 @@ import { AddFavoriteTile, FavoriteTile } from './FavoriteTile';
 const MIN_COLUMN_WIDTH = 72;
 const COLUMN_COUNT_RANGE = { min: 2, max: 4 };
 const CELL_PADDING = 5;
+/** With the Add tile, this fills whole rows of 2, 3 or 4 columns. */
+const COLLAPSED_TILE_COUNT = 23;
 
 export function FavoritesCard() {
   const openScreen = useOpenScreen();
@@ -21,6 +23,8 @@ export function FavoritesCard() {
   const items = useFavoriteItems();
   const { fontScale } = useWindowDimensions();
   const [gridWidth, setGridWidth] = useState(Infinity);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_TILE_COUNT);
   const columnCount = clampToRange(
     Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale)),
     COLUMN_COUNT_RANGE,
@@ -54,7 +58,7 @@ export function FavoritesCard() {
           style={styles.grid}
           onLayout={({ nativeEvent }) => setGridWidth(nativeEvent.layout.width)}
         >
-          {items.map((item) => (
+          {shownItems.map((item) => (
             <View key={item.id} style={cellStyle}>
               <FavoriteTile item={item} />
             </View>
@@ -63,6 +67,12 @@ export function FavoritesCard() {
             <AddFavoriteTile onPress={openLibrary} />
           </View>
         </View>
+      )}
+      {items.length > COLLAPSED_TILE_COUNT && (
+        <LinkButton
+          label={isExpanded ? 'Show fewer' : `Show all ${items.length}`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
       )}
     </Card>
   );
