@@ -1,13 +1,10 @@
-// Each weight is imported by its own path. The package's root would bundle all 18 files.
-import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
-import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { FONT_FAMILIES } from './tokens';
 
+/** `npm run fonts` generates the Montserrat files. */
 export const FONT_ASSETS = {
-  [FONT_FAMILIES.medium]: Montserrat_500Medium,
-  [FONT_FAMILIES.semiBold]: Montserrat_600SemiBold,
-  [FONT_FAMILIES.bold]: Montserrat_700Bold,
+  [FONT_FAMILIES.medium]: require('../../assets/fonts/Montserrat_500Medium.ttf'),
+  [FONT_FAMILIES.semiBold]: require('../../assets/fonts/Montserrat_600SemiBold.ttf'),
+  [FONT_FAMILIES.bold]: require('../../assets/fonts/Montserrat_700Bold.ttf'),
   ...Ionicons.font,
 };
