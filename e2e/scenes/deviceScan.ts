@@ -21,6 +21,24 @@ async function connectWithFault(page, fault) {
   await connectFromScan(page, 'Front grille');
 }
 
+/** Overwrites fields of every frame that the controller sends, starting with its capabilities. */
+async function connectWithAckFields(page, ackFields) {
+  await openDevice(page);
+  await runInApp(
+    page,
+    ({ controllers: { full } }, fields) => {
+      const acceptConnection = full.acceptConnection.bind(full);
+      full.acceptConnection = (phone) =>
+        acceptConnection({
+          ...phone,
+          onNotify: (frame) => phone.onNotify({ ...frame, ...fields }),
+        });
+    },
+    ackFields,
+  );
+  await connectFromScan(page, 'Front grille');
+}
+
 export const SCAN_SCENES = {
   'device-scan-idle': openDevice,
   'device-scan-running': scanWithoutControllers,
@@ -36,5 +54,7 @@ export const SCAN_SCENES = {
   'device-scan-connecting': (page) => connectWithFault(page, { kind: 'dropFrame' }),
   'device-scan-connection-failed': (page) =>
     connectWithFault(page, { kind: 'error', code: 'busy' }),
+  'device-scan-incompatible': (page) => connectWithAckFields(page, { capabilities: null }),
+  'device-scan-newer-protocol': (page) => connectWithAckFields(page, { protocolVersion: 2 }),
   'device-scan-bind-offer': (page) => connectWithFault(page, null),
 };

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
   chip: {
     gap: 6,
     minHeight: 36,
+    marginVertical: SPACING.tiny,
     paddingHorizontal: SPACING.medium,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.pill,

@@ -1,16 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
 import { AppText } from '../../../components/text/AppText';
 import { useIsConnected, useLibraryItem } from '../../../hooks/selectors';
 import { useStoreSelector } from '../../../hooks/useStoreValue';
 import { layoutStyles } from '../../../theme/layoutStyles';
+import { MAX_FONT_SCALE } from '../../../theme/tokens';
 import { PlaybackBanner } from '../../shared/PlaybackBanner';
 import { useOpenHomeSheet } from '../homeSheet';
 import { useOpenScreen } from '../useOpenScreen';
 import { AppliedPreview } from './AppliedPreview';
 import { BrightnessSlider } from './BrightnessSlider';
 import { useAppliedItem } from './useAppliedItem';
+
+/** With less room than this beside the button, the button moves below the title. */
+const MIN_TITLE_WIDTH = 125;
 
 /** Offers the next step: adjusting the applied item, or else connecting, or else choosing one. */
 function NextStepButton({ itemId }: { itemId: string | null }) {
@@ -41,6 +45,7 @@ function NextStepButton({ itemId }: { itemId: string | null }) {
 }
 
 export function AppliedEffectCard() {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const applied = useAppliedItem();
   const isConnected = useIsConnected();
   const isOff = useStoreSelector('lights', (lights) => lights?.on === false);
@@ -50,7 +55,7 @@ export function AppliedEffectCard() {
   return (
     <Card style={styles.card}>
       <View style={layoutStyles.wrappingRow}>
-        <View style={styles.title}>
+        <View style={[layoutStyles.fill, { minWidth: MIN_TITLE_WIDTH * fontScale }]}>
           <AppText variant="caption" color="secondaryText">
             {isOff && hasEffect ? `${heading} · Lights off` : heading}
           </AppText>
@@ -70,5 +75,4 @@ export function AppliedEffectCard() {
 const styles = StyleSheet.create({
   // The slider's touch target already has space below its track.
   card: { paddingBottom: 2 },
-  title: { flexGrow: 1, flexBasis: 125 },
 });

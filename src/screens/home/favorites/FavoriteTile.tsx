@@ -12,9 +12,11 @@ import { useOpenHomeSheet } from '../homeSheet';
 
 function TileName({ name }: { name: string }) {
   return (
-    <AppText variant="captionStrong" isCentered numberOfLines={2} style={styles.name}>
-      {name}
-    </AppText>
+    <View style={styles.name}>
+      <AppText variant="captionStrong" isCentered numberOfLines={2}>
+        {name}
+      </AppText>
+    </View>
   );
 }
 
