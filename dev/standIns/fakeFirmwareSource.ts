@@ -21,8 +21,8 @@ interface HostConfig {
 
 /** No two chunks are equal, so a chunk at a wrong offset changes the hash. */
 export function generateImage(sizeBytes: number): Uint8Array<ArrayBuffer> {
-  const words = new Uint32Array(Math.ceil(sizeBytes / 4)).map((_, index) => ~index);
-  return new Uint8Array(words.buffer, 0, sizeBytes);
+  const values = new Uint32Array(Math.ceil(sizeBytes / 4)).map((_, index) => ~index);
+  return new Uint8Array(values.buffer, 0, sizeBytes);
 }
 
 /** Offers version 2.2.0 for every hardware id. The images are generated and really hashed. */

@@ -57,7 +57,6 @@ export function ThemePicker({ value, onChange }: ThemePickerProps) {
             ))}
           </View>
           <AppText
-            maxFontSizeMultiplier={1.4}
             variant="label"
             color={theme === value ? 'accentText' : 'text'}
             maxFontSizeMultiplier={1.4}

@@ -15,11 +15,11 @@ function fetchManifest({
 }
 
 function respondWithParts(parts) {
-  function start(stream) {
+  function writeChunks(stream) {
     parts.forEach((part) => stream.enqueue(part));
     stream.close();
   }
-  fetch.mockResolvedValue({ ok: true, body: new ReadableStream({ start }) });
+  fetch.mockResolvedValue({ ok: true, body: new ReadableStream({ start: writeChunks }) });
 }
 
 /** Sends the headers, and then no body until the request is aborted. */
@@ -27,7 +27,7 @@ function respondWithStall() {
   fetch.mockImplementation(async (_url, { signal }) => {
     const start = (stream) =>
       signal.addEventListener('abort', () => stream.error(new Error('Aborted')));
-    return { ok: true, body: new ReadableStream({ start }) };
+    return { ok: true, body: new ReadableStream({ start: writeChunks }) };
   });
 }
 
