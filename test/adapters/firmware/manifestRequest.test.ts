@@ -27,7 +27,7 @@ function respondWithStall() {
   fetch.mockImplementation(async (_url, { signal }) => {
     const start = (stream) =>
       signal.addEventListener('abort', () => stream.error(new Error('Aborted')));
-    return { ok: true, body: new ReadableStream({ start: writeChunks }) };
+    return { ok: true, body: new ReadableStream({ start }) };
   });
 }
 
