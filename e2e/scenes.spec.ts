@@ -39,7 +39,8 @@ for (const [name, openScene] of Object.entries(SCENES)) {
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await waitForStableLayout(page);
-      expect.soft(await findSeriousViolations(page), `axe, ${colorScheme}`).toEqual([]);
+      // Polled, because a toast has a low contrast for the moment in which it fades.
+      await expect.poll(() => findSeriousViolations(page), `axe, ${colorScheme}`).toEqual([]);
     }
     expect.soft(await findSmallTargets(page), 'targets under 44 pt').toEqual([]);
     expect
